@@ -1,0 +1,78 @@
+import * as z from 'zod';
+import { Day, Id, Instant, text } from '../primitives';
+
+export const MemberStatus = z.enum(['active', 'frozen', 'lapsed', 'recovered', 'cancelled']);
+export type MemberStatus = z.infer<typeof MemberStatus>;
+
+export const ContactMethod = z.enum(['call', 'text', 'email', 'in_person']);
+export type ContactMethod = z.infer<typeof ContactMethod>;
+
+export const ContactOutcome = z.enum(['no_answer', 'left_message', 'interested', 'rebooked', 'declined']);
+export type ContactOutcome = z.infer<typeof ContactOutcome>;
+
+export const Member = z.object({
+  id: Id,
+  locationId: Id,
+  externalId: z.string(),
+  name: z.string(),
+  status: MemberStatus,
+  lastVisit: Day.nullable(),
+  frozenUntil: Day.nullable(),
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+  plan: z.string().nullable(),
+  dues: z.number().nullable(),
+  joinedOn: Day.nullable(),
+  doNotContact: z.boolean(),
+  /** When the next follow-up is due. */
+  dueOn: Day.nullable(),
+  lastOutcome: ContactOutcome.nullable(),
+  lastContactOn: Day.nullable(),
+  lastContactBy: Id.nullable(),
+  lastContactByName: z.string().nullable(),
+  updatedAt: Instant,
+});
+export type Member = z.infer<typeof Member>;
+
+export const MemberCounts = z.object({
+  lapsed: z.number(),
+  frozen: z.number(),
+  due: z.number(),
+  hasMembers: z.boolean(),
+  hasVisitData: z.boolean(),
+});
+export type MemberCounts = z.infer<typeof MemberCounts>;
+
+export const ContactLog = z.object({
+  id: Id,
+  clientId: z.string(),
+  memberId: Id,
+  memberName: z.string(),
+  locationId: Id,
+  userId: Id,
+  userName: z.string(),
+  method: ContactMethod,
+  outcome: ContactOutcome,
+  note: z.string(),
+  /** The day chosen to call an interested member back. */
+  followUpOn: Day.nullable(),
+  createdAt: Instant,
+  contactedOn: Day,
+  voidedAt: Instant.nullable(),
+});
+export type ContactLog = z.infer<typeof ContactLog>;
+
+export const ContactDetails = z.object({
+  method: ContactMethod,
+  outcome: ContactOutcome,
+  note: text(2000).default(''),
+  followUpOn: Day.nullish(),
+});
+
+export const NewContactLog = ContactDetails.extend({
+  clientId: text(100).min(1),
+  memberId: Id,
+  /** When a queued log was made. The server holds it to the past week. */
+  createdAt: Instant.optional(),
+});
+export type NewContactLog = z.infer<typeof NewContactLog>;

@@ -1,0 +1,23 @@
+import type * as z from 'zod';
+import type { ErrorBody } from './errors';
+import type { PushPayload } from './notifications/schemas';
+import type { Access } from './permissions';
+import type { DataChange } from './topics';
+
+/** An event that the app emits, declared once like a route. */
+export interface ClientEvent {
+  name: string;
+  access: Exclude<Access, 'public'>;
+  payload: z.ZodType<object>;
+  result: z.ZodType;
+}
+
+export type Acknowledgement<Data = unknown> = { data: Data } | { error: ErrorBody };
+
+/** The events that the server emits, each with what it carries. */
+export interface ServerEvents {
+  'data:changed': DataChange;
+  /** The socket's token is about to expire; the app answers with `auth:renew {token}`. */
+  'auth:expiring': null;
+  'push:new': PushPayload;
+}

@@ -1,0 +1,36 @@
+import { authWording } from './auth/wording';
+import { dashboardWording } from './dashboard/wording';
+import { filesWording } from './files/wording';
+import { goalsWording } from './goals/wording';
+import { locationsWording } from './locations/wording';
+import { membersWording } from './members/wording';
+import { peopleWording } from './people/wording';
+import { commonWording } from './common-wording';
+
+// prettier-ignore
+export const wordings = [
+  commonWording,
+  authWording,
+  dashboardWording,
+  filesWording,
+  goalsWording,
+  locationsWording,
+  membersWording,
+  peopleWording,
+] as const;
+
+type English = (typeof wordings)[number]['en'];
+type Section<Name extends string> = Extract<English, Record<Name, unknown>>[Name];
+type KeysOf<Each> = Each extends unknown ? keyof Each & string : never;
+type PathsOf<Each> = Each extends unknown
+  ? { [Key in keyof Each & string]: `${Key}.${KeysOf<Each[Key]>}` }[keyof Each & string]
+  : never;
+
+// Nothing can be refused, recorded, pushed or mailed until it has words in both languages.
+export type ErrorCode = KeysOf<Section<'errors'>>;
+export type EntityType = KeysOf<Section<'audit'>>;
+export type AuditAction = PathsOf<Section<'audit'>>;
+export type NotificationType = KeysOf<Section<'notifications'>>;
+export type MailName = KeysOf<Section<'mail'>>;
+
+export type WordingValues = Record<string, string | number>;

@@ -1,0 +1,17 @@
+import type { Writing } from '@bellwether/server/core/runtime';
+import { seedGoals } from './goals';
+import { seedMembers } from './members';
+import { seedCompany, type SampleCompany } from './sample-company';
+
+// prettier-ignore
+const featureSeeds = [
+  seedMembers,
+  seedGoals,
+];
+
+/** Fills an empty database with a sample chain, whose history runs up to today. */
+export async function seed(work: Writing): Promise<SampleCompany> {
+  const company = await seedCompany(work);
+  for (const seedFeature of featureSeeds) await seedFeature(work, company);
+  return company;
+}

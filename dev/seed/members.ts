@@ -1,0 +1,122 @@
+import { shiftDay } from '@bellwether/contract/days';
+import { ContactMethod, type ContactOutcome } from '@bellwether/contract/members/schemas';
+import { instantAt } from '@bellwether/server/core/calendar';
+import type { Writing } from '@bellwether/server/core/runtime';
+import { settleMembers } from '@bellwether/server/features/members/index';
+import { logContact } from '@bellwether/server/features/members/log-contact';
+import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { actingAs } from './acting-as';
+import { between, chance, oneOf } from './chance';
+import type { SampleCompany, SampleStudio } from './sample-company';
+import { HISTORY_DAYS, sampleMembers, sampleSales, stateOf, type SampleMember } from './sample-members';
+
+type Roster = (SampleMember & { id: string })[];
+
+const CALLS: [ContactOutcome, string][] = [
+  ['no_answer', ''],
+  ['no_answer', ''],
+  ['left_message', 'Mentioned the new evening classes.'],
+  ['left_message', ''],
+  ['interested', 'Travelling for work. Likes the 6:30 class.'],
+  ['interested', 'Sore knee, wants something gentler.'],
+  ['declined', 'Too busy for now.'],
+];
+
+/** Weekly through the year, then daily for the last fortnight. */
+const SYNCS_AGO = Array.from({ length: HISTORY_DAYS + 1 }, (_unused, index) => HISTORY_DAYS - index).filter(
+  (ago) => ago % 7 === 0 || ago < 14,
+);
+
+async function replaySync(
+  work: Writing,
+  { id: locationId, today }: SampleStudio,
+  roster: Roster,
+  ago: number,
+): Promise<void> {
+  const rows = roster
+    .filter((member) => member.joinedAgo >= ago)
+    .map((member) => ({ ...member, visitsAgo: undefined, ...stateOf(member, today, ago) }));
+  await sql`
+    insert into members (id, external_id, name, email, phone, plan, dues, standing, frozen_until, last_visit,
+      joined_on, location_id, updated_at)
+    select id, "externalId", name, email, phone, plan, dues, standing, "frozenUntil", "lastVisit",
+      ${today}::date - "joinedAgo", ${locationId}, ${work.now}
+    from json_to_recordset(${JSON.stringify(rows)}) as member(id uuid, "externalId" text, name text, email text,
+      phone text, plan text, dues numeric, standing member_status, "frozenUntil" date, "lastVisit" date, "joinedAgo" int)
+    on conflict (id) do update
+    set (standing, frozen_until, last_visit) = (excluded.standing, excluded.frozen_until, excluded.last_visit)
+  `.execute(work.db);
+  await settleMembers(work, { id: locationId, today: shiftDay(today, -ago) });
+}
+
+async function replayCalls(work: Writing, studio: SampleStudio, roster: Roster, ago: number): Promise<void> {
+  const day = shiftDay(studio.today, -ago);
+  const due = await work.db
+    .selectFrom('members')
+    .select('id')
+    .where('locationId', '=', studio.id)
+    .where('dueOrder', '<=', day)
+    .execute();
+  const dueIds = new Set(due.map(({ id }) => id));
+
+  for (const { id, externalId, visitsAgo } of roster) {
+    if (!dueIds.has(id) || chance(externalId, day, 'called') > (ago < 14 ? 0.14 : 0.35)) continue;
+    const comesBackSoon = visitsAgo.some((visit) => visit < ago && visit > ago - 12);
+    const [outcome, note] = comesBackSoon
+      ? (['rebooked', 'Booked Saturday at 9:00.'] as const)
+      : oneOf(CALLS, externalId, day);
+    const caller = await actingAs(
+      work,
+      oneOf(studio.staffIds, externalId, day, 'by'),
+      instantAt(day, `${between(10, 18, id)}:${between(10, 59, id)}`, studio.timezone),
+    );
+    const method =
+      outcome === 'no_answer' ? 'call' : oneOf(ContactMethod.options.slice(0, 2), externalId, day, 'how');
+    await logContact(caller, { clientId: randomUUID(), memberId: id, method, outcome, note });
+  }
+}
+
+async function addVisits({ db }: Writing, { today }: SampleStudio, roster: Roster): Promise<void> {
+  await sql`
+    insert into visits (member_id, visited_on)
+    select id, ${today}::date - unnest("visitsAgo")
+    from json_to_recordset(${JSON.stringify(roster)}) as member(id uuid, "visitsAgo" int[])
+  `.execute(db);
+}
+
+async function addSales({ db }: Writing, studio: SampleStudio): Promise<void> {
+  const days = Array.from({ length: HISTORY_DAYS + 1 }, (_unused, ago) => {
+    const date = shiftDay(studio.today, -ago);
+    const amounts = sampleSales(studio.key, date);
+    return {
+      locationId: studio.id,
+      date,
+      salesCount: amounts.length,
+      salesAmount: amounts.reduce((sum, amount) => sum + amount),
+    };
+  });
+  await db.insertInto('dailyMetrics').values(days).execute();
+}
+
+/** Lives through a year at each studio with the product's own rules, so that every figure agrees with its list. */
+export async function seedMembers(work: Writing, { studios }: SampleCompany): Promise<void> {
+  for (const studio of Object.values(studios)) {
+    const roster = sampleMembers(studio.key).map((member) => ({ ...member, id: randomUUID() }));
+    await work.db
+      .updateTable('locations')
+      .set({
+        lastSyncedAt: work.now,
+        syncWay: 'pull',
+        visitsFrom: shiftDay(studio.today, -HISTORY_DAYS - 30),
+      })
+      .where('id', '=', studio.id)
+      .execute();
+    await addSales(work, studio);
+    for (const ago of SYNCS_AGO) {
+      await replaySync(work, studio, roster, ago);
+      if (ago > 0) await replayCalls(work, studio, roster, ago);
+    }
+    await addVisits(work, studio, roster);
+  }
+}

@@ -1,0 +1,48 @@
+import type { Permission, Rights } from '@bellwether/contract/permissions';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../database/open-database';
+
+type SessionHolder = Rights & { id: string; name: string; sessionId: string };
+
+function rightsOf(userId: unknown): RawBuilder<Rights> {
+  return sql<Rights>`
+    select coalesce(bool_or(role = 'admin'), false) as is_admin,
+      coalesce(
+        json_agg(json_build_object('locationId', location_id, 'role', role, 'permissions', permissions))
+          filter (where role <> 'admin'),
+        '[]') as grants
+    from grants where user_id = ${userId}`;
+}
+
+/** Whoever holds this session, with their rights as of now; nobody if it has ended. */
+export async function findSessionHolder(db: Db, sessionId: string): Promise<SessionHolder | undefined> {
+  const { rows } = await sql<SessionHolder>`
+    select users.id, users.name, sessions.id as session_id, rights.*
+    from sessions
+    join users on users.id = sessions.user_id and users.deactivated_at is null
+    cross join lateral (${rightsOf(sql.ref('users.id'))}) rights
+    where sessions.id = ${sessionId}`.execute(db);
+  return rows[0];
+}
+
+/** Someone else's rights, such as an assignee's. */
+export async function loadRights(db: Db, userId: string): Promise<Rights> {
+  const { rows } = await rightsOf(userId).execute(db);
+  return rows[0] ?? { isAdmin: false, grants: [] };
+}
+
+/** Who holds a permission at a location. Admins hold them all, but most news isn't for them. */
+export async function findHolders(
+  db: Db,
+  permission: Permission,
+  locationId: string,
+  { admins }: { admins: 'always' | 'never' | 'if nobody else' },
+): Promise<string[]> {
+  const { rows } = await sql<{ userId: string; isAdmin: boolean }>`
+    select user_id, bool_and(role = 'admin') as is_admin from grants
+    where location_id is null or (location_id = ${locationId} and ${permission} = any(permissions))
+    group by user_id`.execute(db);
+  const staff = rows.filter((row) => !row.isAdmin);
+  const withAdmins = admins === 'always' || (admins === 'if nobody else' && staff.length === 0);
+  return (withAdmins ? rows : staff).map((row) => row.userId);
+}

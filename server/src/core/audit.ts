@@ -1,0 +1,80 @@
+import type { AuditAction, EntityType } from '@bellwether/contract/wording';
+import { sql } from 'kysely';
+import { isDeepStrictEqual } from 'node:util';
+import type { Db } from './database/open-database';
+import type { Audience } from './realtime/rooms';
+
+type Snapshot = { id: string | number; locationId?: string | null; [field: string]: unknown };
+
+/** A record before and after a write. A new one has no `before`, and a deleted one no `after`. */
+export type Change = ({ before: Snapshot; after?: Snapshot } | { before?: Snapshot; after: Snapshot }) & {
+  /** Where the record has no `locationId` of its own. */
+  locationId?: string | null;
+  /** Who did it, where nobody is signed in yet. */
+  userId?: string;
+  /** Whose screens to tell. By default the location's, or everyone's for a record with none. */
+  audience?: Audience;
+};
+
+type FieldChange = { before: unknown; after: unknown } | { hidden: true };
+
+export interface AuditEntry {
+  locationId: string | null;
+  userId: string | null;
+  action: AuditAction;
+  entityType: EntityType;
+  entityId: string;
+  diff: Record<string, FieldChange>;
+}
+
+// Entries can never be edited, so they name personal and secret fields without their values.
+const PRIVATE_FIELD =
+  /.name$|email|phone|password|secret|token|hash|headers|url$|body|text$|note|reason|description|agent/i;
+const NAMED_PEOPLE: string[] = ['user', 'member', 'membership', 'invite', 'access_request'];
+
+/** Nested records, such as an assignee, keep their ids and lose their names. */
+function withoutPrivateFields(value: unknown): unknown {
+  if (Array.isArray(value)) return value.map(withoutPrivateFields);
+  if (typeof value !== 'object' || value === null || value instanceof Date) return value;
+  const kept = Object.entries(value).filter(([field]) => field !== 'name' && !PRIVATE_FIELD.test(field));
+  return Object.fromEntries(kept.map(([field, inner]) => [field, withoutPrivateFields(inner)]));
+}
+
+function diffOf(entityType: EntityType, change: Change): AuditEntry['diff'] {
+  const diff: AuditEntry['diff'] = {};
+  for (const field of Object.keys(change.after ?? change.before ?? {})) {
+    const before = change.before?.[field] ?? null;
+    const after = change.after?.[field] ?? null;
+    if (field === 'id' || isDeepStrictEqual(before, after)) continue;
+    const isPrivate = field === 'name' ? NAMED_PEOPLE.includes(entityType) : PRIVATE_FIELD.test(field);
+    diff[field] = isPrivate
+      ? { hidden: true }
+      : { before: withoutPrivateFields(before), after: withoutPrivateFields(after) };
+  }
+  return diff;
+}
+
+export function toAuditEntry(action: AuditAction, change: Change): AuditEntry {
+  const record = change.after ?? change.before;
+  const entityType = action.slice(0, action.indexOf('.')) as EntityType;
+  return {
+    locationId: change.locationId ?? record?.locationId ?? null,
+    userId: change.userId ?? null,
+    action,
+    entityType,
+    entityId: String(record?.id),
+    diff: diffOf(entityType, change),
+  };
+}
+
+export function audienceOf({ locationId }: AuditEntry): Audience {
+  return locationId ? { locationId } : 'company';
+}
+
+export async function writeAuditEntries(db: Db, at: Date, entries: AuditEntry[]): Promise<void> {
+  await sql`
+    insert into audit_log (at, location_id, user_id, action, entity_type, entity_id, diff)
+    select ${at}, entry.* from json_to_recordset(${JSON.stringify(entries)})
+      as entry("locationId" uuid, "userId" uuid, action text, "entityType" text, "entityId" text, diff jsonb)
+  `.execute(db);
+}

@@ -1,0 +1,17 @@
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import type { Db } from './open-database';
+
+/** For `where(column, '=', anyOf(ids))`: one parameter however long the list, and an empty one is fine. */
+export function anyOf<Value>(values: readonly Value[]): RawBuilder<Value> {
+  return sql<Value>`any(${values})`;
+}
+
+/** Whether the column holds the search term, ignoring case and accents. */
+export function matchesSearch(column: string, term: string): Expression<boolean> {
+  return sql<boolean>`strpos(fold(${sql.ref(column)}), (select fold(${term}))) > 0`;
+}
+
+/** Waits for, and holds until the transaction ends, a lock on something that has no row to lock. */
+export async function lockByName(db: Db, name: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(db);
+}

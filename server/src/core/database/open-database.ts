@@ -1,0 +1,70 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { userInfo } from 'node:os';
+import pg from 'pg';
+import { SetupError } from '../../config';
+import type { DB } from './generated-types';
+import { migrate } from './migrate';
+import { withPreparedStatements } from './prepared-statements';
+
+export type Db = Kysely<DB>;
+
+export interface Database {
+  db: Db;
+  /** For the job queue and the socket adapter, so that neither waits behind requests. */
+  backgroundPool: pg.Pool;
+  close: () => Promise<void>;
+}
+
+// `pg` takes its default role from $USER, which containers often leave unset.
+pg.defaults.user ??= userInfo().username;
+
+const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
+const TEXT_ARRAY: number = 1009;
+const DATE_ARRAY: number = 1182;
+
+const rowTypes = new pg.TypeOverrides();
+rowTypes.setTypeParser(DATE, String);
+rowTypes.setTypeParser(DATE_ARRAY, pg.types.getTypeParser(TEXT_ARRAY));
+rowTypes.setTypeParser(INT8, Number);
+rowTypes.setTypeParser(NUMERIC, Number);
+rowTypes.setTypeParser(TIMESTAMPTZ, (value) => new Date(value).toISOString());
+
+function createPool(options: pg.PoolConfig, onConnectionError: (error: Error) => void): pg.Pool {
+  const pool = new pg.Pool({ connectionTimeoutMillis: 5000, maxLifetimeSeconds: 600, ...options });
+  // Without both handlers, a dropped connection ends the process.
+  pool.on('error', onConnectionError);
+  pool.on('connect', (client) => client.on('error', onConnectionError));
+  return pool;
+}
+
+/** Connects, and brings the schema up to date. */
+export async function openDatabase(
+  connectionString: string,
+  onConnectionError: (error: Error) => void,
+): Promise<Database> {
+  // Compiling a plan just in time costs more than any of our queries takes.
+  const pool = createPool(
+    { connectionString, max: 10, types: rowTypes, options: '-c jit=off -c timezone=UTC' },
+    onConnectionError,
+  );
+  const backgroundPool = createPool({ connectionString, max: 5 }, onConnectionError);
+  const db = new Kysely<DB>({
+    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+
+  await pool.query('select').catch((error: NodeJS.ErrnoException) => {
+    throw new SetupError(
+      `PostgreSQL did not answer (${error.message || error.code}); set DATABASE_URL to a running server.`,
+    );
+  });
+  await migrate(db, backgroundPool);
+
+  return {
+    db,
+    backgroundPool,
+    async close() {
+      await Promise.all([db.destroy(), backgroundPool.end()]);
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { languageFor } from '@bellwether/contract/language';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import {
+  fastify,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+  type LogLevel,
+} from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import * as z from 'zod';
+import type { Config } from '../../config';
+import { explainFailure } from '../explain-failure';
+import { notFound, parseOrRefuse } from '../refusal';
+
+function sendFailure(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const refusal = explainFailure(error, request.log);
+  void reply.status(refusal.status).send(refusal.toBody(languageFor(request.headers['accept-language'])));
+}
+
+export async function createHttpServer(config: Config, level: LogLevel): Promise<FastifyInstance> {
+  const http = fastify({
+    trustProxy: config.trustProxy,
+    frameworkErrors: sendFailure,
+    logger: {
+      level,
+      serializers: {
+        // The route's pattern, since a real address can hold a code or a search for someone's name.
+        req: (request) => ({ method: request.method, url: request.routeOptions.url }),
+        // A database error's other fields can quote the row that it refused.
+        err: ({ name, message, stack = '', code }) => ({ type: name, message, stack, code }),
+      },
+    },
+  });
+
+  http.setValidatorCompiler<z.ZodType>(({ schema }) => (data) => ({
+    value: parseOrRefuse(schema, data ?? {}),
+  }));
+  http.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    // Parsing drops every field that the contract doesn't name, so a row can't leak a column.
+    let compiled: z.ZodType | undefined;
+    return (data) => JSON.stringify((compiled ??= z.compile(schema)).parse(data));
+  });
+  http.setErrorHandler(sendFailure);
+  http.setNotFoundHandler((request, reply) => sendFailure(notFound(), request, reply));
+
+  await http.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'blob:'],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  await http.register(cors, {
+    origin: config.publicUrl,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    maxAge: 7200,
+  });
+  await http.register(multipart);
+  await http.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      info: { title: 'Bellwether', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+  return http;
+}

@@ -1,0 +1,26 @@
+import type { Language } from '@bellwether/contract/language';
+import type { MailName, WordingValues } from '@bellwether/contract/wording';
+import { sql } from 'kysely';
+import type { Config } from '../config';
+import type { Mail } from '../ports/mailer';
+import { word } from './wording';
+
+/** Selects the language to write to a row of `users` in. */
+export const mailLanguage = sql<Language>`coalesce(users.language, users.device_language)`.as('language');
+
+/** The address of a screen, from its path in the app's linking config. */
+export function appLink({ publicUrl }: Config, path: string): string {
+  return `${publicUrl}/app${path}`;
+}
+
+export function composeMail(
+  { email, language }: { email: string; language: Language },
+  name: MailName,
+  values: WordingValues,
+): Mail {
+  return {
+    to: email,
+    subject: word(language, `mail.${name}.subject`, values),
+    text: word(language, `mail.${name}.text`, values),
+  };
+}

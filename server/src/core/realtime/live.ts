@@ -1,0 +1,71 @@
+import type { ServerEvents } from '@bellwether/contract/socket-events';
+import type { Topic } from '@bellwether/contract/topics';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Server } from 'socket.io';
+import type { UserSockets } from '../../ports/push-gateway';
+import { findSessionHolder } from '../access/rights';
+import type { Db } from '../database/open-database';
+import { roomsOf, seat, type Audience } from './rooms';
+
+const GATHER_MS = 50;
+
+/** Reaches open sockets on every server. Call it after the commit. */
+export interface Live extends UserSockets {
+  broadcast: <Name extends keyof ServerEvents>(
+    audience: Audience,
+    name: Name,
+    data: ServerEvents[Name],
+  ) => void;
+  announce: (topic: Topic, audience: Audience) => void;
+  /** Reads these people's sessions and rights again: sockets change rooms or close, and screens follow. */
+  recheckAccess: (audience: Audience) => Promise<void>;
+}
+
+export function createLive(io: Server, db: Db, log: FastifyBaseLogger): Live {
+  const gathered = new Map<string, Set<Topic>>();
+
+  const broadcast: Live['broadcast'] = (audience, name, data) => {
+    const rooms = roomsOf(audience);
+    // To Socket.IO, no rooms means everybody.
+    if (rooms.length > 0) io.to(rooms).emit(name, data);
+  };
+
+  async function recheckOwnSockets(rooms: string[]): Promise<void> {
+    const sockets = [...io.sockets.sockets.values()].filter((socket) =>
+      rooms.some((room) => socket.rooms.has(room)),
+    );
+    for (const socket of sockets) {
+      // A socket whose rights can't be read is closed too; the app connects again.
+      const holder = await findSessionHolder(db, socket.data.sessionId).catch((err: unknown) =>
+        log.warn({ err }, 'could not recheck a socket'),
+      );
+      if (!holder) socket.disconnect(true);
+      else if (socket.connected) {
+        await seat(socket, holder);
+        socket.emit('data:changed', { topics: ['access'] } satisfies ServerEvents['data:changed']);
+      }
+    }
+  }
+  io.on('access:recheck', recheckOwnSockets);
+
+  return {
+    broadcast,
+    emit: (userIds, name, data) => broadcast({ userIds }, name, data),
+    announce(topic, audience) {
+      const key = roomsOf(audience).join();
+      if (gathered.get(key)?.add(topic)) return;
+      const topics = new Set([topic]);
+      gathered.set(key, topics);
+      setTimeout(() => {
+        gathered.delete(key);
+        const locationId =
+          typeof audience === 'object' && 'locationId' in audience ? audience.locationId : undefined;
+        broadcast(audience, 'data:changed', { topics: [...topics], locationId });
+      }, GATHER_MS).unref();
+    },
+    recheckAccess(audience) {
+      io.serverSideEmit('access:recheck', roomsOf(audience));
+      return recheckOwnSockets(roomsOf(audience));
+    },
+  };
+}

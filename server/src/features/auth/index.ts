@@ -1,0 +1,14 @@
+import type { Feature } from '../../core/runtime';
+import { mailResetLink } from './reset-password';
+import { endpoints } from './routes';
+import { endSessionsOf } from './sessions';
+
+export { hashNewPassword } from './passwords';
+export { endSessionsOf, startSession } from './sessions';
+
+export const auth: Feature = {
+  endpoints,
+  jobs: [mailResetLink],
+  erase: endSessionsOf,
+  userColumns: { 'sessions.user_id': 'row deleted', 'reset_codes.user_id': 'row deleted' },
+};

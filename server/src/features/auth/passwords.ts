@@ -1,0 +1,25 @@
+import { hash, verify } from '@node-rs/argon2';
+import { randomUUID } from 'node:crypto';
+import { invalid } from '../../core/refusal';
+
+// Checked against when there is no account, so that the answer takes just as long.
+let decoyHash: Promise<string> | undefined;
+
+// Keyboards differ in how they compose accents.
+const normalized = (password: string): string => password.normalize('NFKC');
+
+/** Refuses a common password. The library's defaults are Argon2id with 19 MiB and two passes. */
+export async function hashNewPassword(password: string): Promise<string> {
+  const { dictionary } = await import('@zxcvbn-ts/language-common');
+  const isOneKey = new Set(password).size === 1;
+  if (isOneKey || dictionary['passwords-common'].includes(password.toLowerCase()))
+    throw invalid('password_common', 'password');
+  return hash(normalized(password));
+}
+
+export async function passwordMatches(
+  passwordHash: string | null | undefined,
+  password: string,
+): Promise<boolean> {
+  return verify(passwordHash ?? (await (decoyHash ??= hash(randomUUID()))), normalized(password));
+}

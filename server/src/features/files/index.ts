@@ -1,0 +1,19 @@
+import type { Feature } from '../../core/runtime';
+import { requireAccess } from '../../core/scope';
+import { endpoints } from './routes';
+
+export { joinAttachments } from './join-attachments';
+export { removeAttachments } from './remove-attachments';
+
+export const files: Feature = {
+  endpoints,
+  attachmentOwners: {
+    location: {
+      async authorize({ actor }, locationId, use) {
+        requireAccess(actor, use === 'read' ? 'documents.view' : 'documents.manage', locationId);
+        return { locationId };
+      },
+    },
+  },
+  userColumns: { 'attachments.uploaded_by': 'kept' },
+};

@@ -1,0 +1,29 @@
+import * as routes from '@bellwether/contract/files/routes';
+import { DONE } from '@bellwether/contract/primitives';
+import { matchesSearch } from '../../core/database/expressions';
+import { fetchPage } from '../../core/database/paging';
+import type { Endpoint } from '../../core/runtime';
+import { serve, serveWrite } from '../../core/serve';
+import { authorizeOwner, loadAttachmentFor } from './access';
+import { removeAttachments } from './remove-attachments';
+import { sendAttachment } from './send-attachment';
+import { uploadAttachment } from './upload-attachment';
+
+export const endpoints: Endpoint[] = [
+  serve(routes.uploadAttachment, (reading, _input, { request }) => uploadAttachment(reading, request)),
+  serve(routes.downloadAttachment, sendAttachment),
+  serve(routes.listAttachments, async (reading, { ownerType, ownerId, search, ...paging }) => {
+    await authorizeOwner(reading, { ownerType, ownerId }, 'read');
+    let query = reading.db
+      .selectFrom('attachments')
+      .selectAll()
+      .where((row) => row.and({ ownerType, ownerId, isJoined: true }));
+    if (search) query = query.where(matchesSearch('fileName', search));
+    return fetchPage(query, paging, ['createdAt', 'id'], 'desc');
+  }),
+  serveWrite(routes.deleteAttachment, async (work, { id }) => {
+    await loadAttachmentFor(work, id, 'change');
+    await removeAttachments(work, { ids: [id] });
+    return DONE;
+  }),
+];

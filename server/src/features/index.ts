@@ -1,0 +1,23 @@
+import type { Feature } from '../core/runtime';
+import { auth } from './auth';
+import { dashboard } from './dashboard';
+import { files } from './files';
+import { goals } from './goals';
+import { locations } from './locations';
+import { members } from './members';
+import { notifications } from './notifications';
+import { people } from './people';
+import { system } from './system';
+
+// prettier-ignore
+export const features: Feature[] = [
+  auth,
+  dashboard,
+  files,
+  goals,
+  locations,
+  members,
+  notifications,
+  people,
+  system,
+];

@@ -1,0 +1,71 @@
+import { daysBetween } from '@bellwether/contract/days';
+import { nextFollowUp, RECOVERY_DAYS, UNANSWERED_BEFORE_REST } from '@bellwether/contract/members/rules';
+import type { ContactOutcome } from '@bellwether/contract/members/schemas';
+import { sql } from 'kysely';
+import type { Writing } from '../../core/runtime';
+import type { LockedMember } from './access';
+import { recountMembers } from './recount-members';
+
+async function applyFollowUp({ db }: Writing, member: LockedMember): Promise<void> {
+  const recent = await db
+    .selectFrom('contactLogs')
+    .select(['outcome', 'contactedOn', 'followUpOn', 'userId', 'absence'])
+    .where('memberId', '=', member.id)
+    .where('voidedAt', 'is', null)
+    .orderBy('createdAt', 'desc')
+    .orderBy('arrival', 'desc')
+    .limit(UNANSWERED_BEFORE_REST)
+    .execute();
+  const [latest] = recent;
+  await db
+    .updateTable('members')
+    .set({
+      followUpOn: nextFollowUp(recent.filter((contact) => contact.absence === member.absence)),
+      lastOutcome: latest?.outcome ?? null,
+      lastContactOn: latest?.contactedOn ?? null,
+      lastContactBy: latest?.userId ?? null,
+    })
+    .where('id', '=', member.id)
+    .execute();
+}
+
+/** The first rebooking of an absence is its one recovery, and the last keeps the member recovered. */
+async function applyRebookings(work: Writing, member: LockedMember, absence: number): Promise<void> {
+  const { db } = work;
+  const ofAbsence = { memberId: member.id, absence, outcome: 'rebooked' } as const;
+  const rebookings = await db
+    .selectFrom('contactLogs')
+    .select(['id', 'contactedOn'])
+    .where((row) => row.and(ofAbsence))
+    .where('memberStatus', 'in', ['lapsed', 'frozen'])
+    .where('voidedAt', 'is', null)
+    .orderBy('createdAt')
+    .orderBy('arrival')
+    .execute();
+  await db
+    .updateTable('contactLogs')
+    .set({ isRecovery: sql`id is not distinct from ${rebookings[0]?.id ?? null}` })
+    .where((row) => row.and(ofAbsence))
+    .execute();
+  if (absence !== member.absence) return;
+
+  const latest = rebookings.at(-1)?.contactedOn;
+  const stillHolds =
+    latest !== undefined && daysBetween(latest, member.membersAsOf ?? latest) <= RECOVERY_DAYS;
+  await db
+    .updateTable('members')
+    .set({ rebookedOn: stillHolds ? latest : null })
+    .where('id', '=', member.id)
+    .execute();
+  await recountMembers(work, member.locationId);
+}
+
+/** Works a member's follow-up and recovery out from their logs, so that voiding one undoes just what it did. */
+export async function applyContacts(
+  work: Writing,
+  member: LockedMember,
+  changed: { outcome: ContactOutcome; absence: number },
+): Promise<void> {
+  await applyFollowUp(work, member);
+  if (changed.outcome === 'rebooked') await applyRebookings(work, member, changed.absence);
+}

@@ -1,0 +1,23 @@
+import * as routes from '@bellwether/contract/members/routes';
+import type { Endpoint } from '../../core/runtime';
+import { serve, serveWrite } from '../../core/serve';
+import { lockMemberFor } from './access';
+import { listContactLogs } from './contact-queries';
+import { logContact } from './log-contact';
+import { countMembers, listMembers, loadMemberFor } from './queries';
+import { voidContactLog } from './void-contact-log';
+
+export const endpoints: Endpoint[] = [
+  serve(routes.listMembers, listMembers),
+  serve(routes.countMembers, (reading, { locationId }) => countMembers(reading, locationId)),
+  serve(routes.getMember, (reading, { id }) => loadMemberFor(reading, id)),
+  serveWrite(routes.updateMember, async (work, { id, doNotContact }) => {
+    const before = await lockMemberFor(work, id);
+    await work.db.updateTable('members').set({ doNotContact }).where('id', '=', id).execute();
+    work.record('member.updated', { before, after: { ...before, doNotContact } });
+    return loadMemberFor(work, id);
+  }),
+  serve(routes.listContactLogs, listContactLogs),
+  serveWrite(routes.logContact, logContact),
+  serveWrite(routes.voidContactLog, (work, { id }) => voidContactLog(work, id)),
+];

@@ -1,0 +1,24 @@
+import { systemClock } from './adapters/system-clock';
+import { directoryFileStore } from './adapters/directory-file-store';
+import { smtpMailer } from './adapters/smtp-mailer';
+import { socketPushGateway } from './adapters/socket-push-gateway';
+import { buildServer } from './build-server';
+import { readConfig } from './config';
+import { runProgram } from './run-program';
+
+await runProgram(async () => {
+  const config = readConfig(process.env);
+  const server = await buildServer({
+    config,
+    logLevel: 'info',
+    ports: {
+      clock: systemClock,
+      files: await directoryFileStore(config.filesDir),
+      mailer: smtpMailer(config.smtpUrl, config.mailFrom),
+      push: socketPushGateway,
+    },
+  });
+  await server.jobs.start();
+  await server.listen();
+  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => void server.close());
+});

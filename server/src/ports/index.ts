@@ -1,0 +1,12 @@
+import type { Clock } from './clock';
+import type { FileStore } from './file-store';
+import type { Mailer } from './mailer';
+import type { OpenPushGateway } from './push-gateway';
+
+/** What the server talks to. An entry point hands these in. */
+export interface Ports {
+  clock: Clock;
+  files: FileStore;
+  mailer: Mailer;
+  push: OpenPushGateway;
+}

@@ -1,0 +1,59 @@
+import { can } from '@bellwether/contract/permissions';
+import { describe, expect } from 'vitest';
+import { loadRights } from '../src/core/access/rights';
+import { features } from '../src/features';
+import type { Company } from './support/company';
+import { test } from './support/fixtures';
+import type { RouteCase } from './support/route-case';
+
+const cases = Object.values(
+  import.meta.glob<RouteCase[]>('./route-cases/*.ts', { eager: true, import: 'default' }),
+).flat();
+const routes = features.flatMap((feature) => feature.endpoints.map(({ route }) => route));
+const nameOf = ({ method, url }: RouteCase['route']) => `${method} ${url}`;
+
+async function countAuditEntries({ server }: Company) {
+  return (await server.db.selectFrom('auditLog').select('id').execute()).length;
+}
+
+test('every route that needs sign-in has a case', () => {
+  const guarded = routes.filter((route) => route.config.access !== 'public');
+  expect(guarded.filter((route) => !cases.some((each) => each.route === route)).map(nameOf)).toEqual([]);
+});
+
+test('every route is described at /openapi.json', async ({ company }) => {
+  const { paths } = await (await fetch(`${company.server.url}/openapi.json`)).json();
+  const missing = routes.filter(
+    ({ method, url }) => !paths[url.replace(/:(\w+)/g, '{$1}')]?.[method.toLowerCase()],
+  );
+  expect(missing.map(nameOf)).toEqual([]);
+});
+
+describe('a request that succeeds for an allowed person is refused to everyone else', () => {
+  for (const { route, input: prepare, by, isCallersOwn, unaudited } of cases) {
+    test(nameOf(route), async ({ company }) => {
+      const { server } = company;
+      const input = await prepare(company);
+      const statusFor = async (client: typeof server.anonymous) =>
+        (await client.request(route, input)).status;
+      const admitted: NonNullable<RouteCase['by']>[] = [];
+
+      expect(await statusFor(server.anonymous), 'signed out').toBe(401);
+      for (const name of ['desk', 'manager', 'admin', 'newcomer'] as const) {
+        if (can(await loadRights(server.db, company[name].id), route.config.access)) admitted.push(name);
+        else expect(await statusFor(company[name]), name).toBe(403);
+      }
+      if (!isCallersOwn) {
+        expect(await statusFor(company.outsider), 'another location').toBeOneOf([403, 404]);
+        if (by !== 'newcomer')
+          expect(await statusFor(company.newcomer), 'no membership').toBeOneOf([403, 404]);
+      }
+
+      const entriesBefore = await countAuditEntries(company);
+      const response = await company[by ?? admitted[0]].request(route, input);
+      expect(response.status, await response.text()).toBe(200);
+      const isAudited = route.method !== 'GET' && !unaudited;
+      expect((await countAuditEntries(company)) > entriesBefore, 'audited').toBe(isAudited);
+    });
+  }
+});
