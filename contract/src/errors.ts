@@ -9,6 +9,8 @@ export interface Problem {
 
 export interface ErrorBody extends Problem {
   message: string;
+  /** As HTTP would answer, which tells a socket's client too whether trying again can help. */
+  status: number;
   /** A message for each field at fault, by its dotted path. */
   fields?: Record<string, string>;
 }

@@ -46,6 +46,7 @@ async function replaySync(
       phone text, plan text, dues numeric, standing member_status, "frozenUntil" date, "lastVisit" date, "joinedAgo" int)
     on conflict (id) do update
     set (standing, frozen_until, last_visit) = (excluded.standing, excluded.frozen_until, excluded.last_visit)
+    where (members.standing, members.last_visit) is distinct from (excluded.standing, excluded.last_visit)
   `.execute(work.db);
   await settleMembers(work, { id: locationId, today: shiftDay(today, -ago) });
 }

@@ -1,6 +1,6 @@
 import { Done } from '../primitives';
 import type { Route } from '../route';
-import { Credentials, Me, PasswordReset, ResetRequest, Session, WithRefreshToken } from './schemas';
+import { Credentials, MeToday, PasswordReset, ResetRequest, Session, WithRefreshToken } from './schemas';
 
 export const signIn = {
   method: 'POST',
@@ -45,5 +45,5 @@ export const getMe = {
   method: 'GET',
   url: '/me',
   config: { access: 'signed-in', topics: ['user', 'location'] },
-  schema: { summary: 'The signed-in person, their rights and locations', response: { 200: Me } },
+  schema: { summary: 'The signed-in person, their rights and locations', response: { 200: MeToday } },
 } satisfies Route;

@@ -20,10 +20,12 @@ export const Me = z.object({
   ...User.shape,
   ...Rights.shape,
   locations: z.array(Location),
-  /** Time until the next midnight at any of these locations, when every figure needs a fresh look. */
-  nextDayInMs: z.number(),
 });
 export type Me = z.infer<typeof Me>;
+
+/** With the time until the next midnight at any of their locations, when every figure needs a fresh look. */
+export const MeToday = Me.extend({ nextDayInMs: z.number() });
+export type MeToday = z.infer<typeof MeToday>;
 
 export const Session = z.object({ accessToken: z.string(), refreshToken: z.string(), user: User });
 export type Session = z.infer<typeof Session>;

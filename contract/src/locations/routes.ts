@@ -14,6 +14,13 @@ export const listLocations = {
   },
 } satisfies Route;
 
+export const getLocation = {
+  method: 'GET',
+  url: '/locations/:id',
+  config: { access: 'staff', topics: ['location', 'figures'] },
+  schema: { summary: 'One location', params: ById, response: { 200: Location } },
+} satisfies Route;
+
 export const getLocationOptions = {
   method: 'GET',
   url: '/location-options',

@@ -18,7 +18,12 @@ export class Refusal extends Error {
     const describe = ({ code, values }: Problem): string => word(language, `errors.${code}`, values);
     const fields =
       this.fields && Object.entries(this.fields).map(([name, problem]) => [name, describe(problem)]);
-    return { ...this.problem, message: describe(this.problem), fields: fields && Object.fromEntries(fields) };
+    return {
+      ...this.problem,
+      status: this.status,
+      message: describe(this.problem),
+      fields: fields && Object.fromEntries(fields),
+    };
   }
 }
 

@@ -1,4 +1,4 @@
-import type { Me, User } from '@bellwether/contract/auth/schemas';
+import type { MeToday, User } from '@bellwether/contract/auth/schemas';
 import { shiftDay } from '@bellwether/contract/days';
 import { DAY_MS, instantAt, localDay } from '../../core/calendar';
 import type { Reading, Scope } from '../../core/runtime';
@@ -12,7 +12,7 @@ export function loadUser({ db }: Scope, id: string): Promise<User> {
     .executeTakeFirstOrThrow();
 }
 
-export async function loadMe(reading: Reading): Promise<Me> {
+export async function loadMe(reading: Reading): Promise<MeToday> {
   const { actor, now } = reading;
   const [user, locations] = await Promise.all([
     loadUser(reading, actor.id),

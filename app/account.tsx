@@ -1,0 +1,72 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { SignOutButton } from '@/components/auth/sign-out-button';
+import { Loaded } from '@/components/ui/loaded';
+import { useLiveMe } from '@/hooks/use-live-me';
+import { MeContext } from '@/hooks/use-me';
+import { ScreensContext } from '@/hooks/use-screens';
+import { useServices } from '@/hooks/use-services';
+import { followChanges } from '@/src/api/follow-changes';
+import { createQueryClient, persistenceFor, wipeQueryCache } from '@/src/api/query-cache';
+import { runOutbox } from '@/src/api/run-outbox';
+import { wipeDeviceFiles } from '@/src/services/device-files';
+import { trackConnection } from '@/src/store/connection';
+import { currentSession } from '@/src/store/session';
+import { size, space } from '@/src/theme';
+import { Navigation } from './navigation/navigation';
+import { screens } from './navigation/screens';
+
+function Workspace(): ReactElement {
+  const me = useLiveMe();
+  if (!me.data) {
+    return (
+      <SafeAreaView style={styles.waiting}>
+        <Loaded query={me}>{() => null}</Loaded>
+        {me.isError && <SignOutButton />}
+      </SafeAreaView>
+    );
+  }
+  return (
+    <MeContext value={me.data}>
+      <ScreensContext value={screens}>
+        <Navigation />
+      </ScreensContext>
+    </MeContext>
+  );
+}
+
+/** Everything that belongs to one signed-in person: their cache, socket and outbox. */
+export function Account({ userId }: { userId: string }): ReactElement {
+  const services = useServices();
+  const [queryClient] = useState(createQueryClient);
+  const [persistence] = useState(() => persistenceFor(userId));
+
+  useEffect(() => {
+    const { realtime } = services;
+    const running = [
+      trackConnection(realtime),
+      followChanges(realtime, queryClient),
+      runOutbox(userId, { ...services, queryClient }),
+      realtime.connect(),
+    ];
+    return () => {
+      for (const stop of running) stop();
+      if (currentSession()?.userId === userId) return;
+      queryClient.clear();
+      void wipeQueryCache();
+      void wipeDeviceFiles();
+    };
+  }, [services, queryClient, userId]);
+
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistence}>
+      <Workspace />
+    </PersistQueryClientProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  waiting: { width: '100%', maxWidth: size.column, alignSelf: 'center', padding: space.base },
+});

@@ -1,0 +1,57 @@
+import { can } from '@bellwether/contract/permissions';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '@/hooks/use-me';
+import { useAllowedScreens } from '@/hooks/use-screens';
+import { color, ink } from '@/src/theme';
+import { linking } from './linking';
+import { ScreenFrame } from './screen-frame';
+import { screens } from './screens';
+import { TabBar } from './tab-bar';
+
+const Tabs = createBottomTabNavigator();
+
+const theme: Theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: ink.accent,
+    background: color.screen,
+    card: color.screen,
+    border: color.line,
+  },
+};
+
+/** One tab navigator holds every screen. */
+export function Navigation(): ReactElement {
+  const { t } = useTranslation();
+  const allowed = useAllowedScreens();
+  // Staff keep every screen's address, so that one they may not open says so. Once a newcomer is let in,
+  // their own screens go, and the navigator falls back to the first tab.
+  const reachable = can(useMe(), 'staff') ? screens.filter(({ access }) => access !== 'newcomer') : allowed;
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{
+        formatter: (options) => [options?.title, t('common.app_name')].filter(Boolean).join(' · '),
+      }}
+    >
+      <Tabs.Navigator
+        backBehavior="fullHistory"
+        initialRouteName={allowed[0]?.name}
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        {reachable.map((screen) => (
+          <Tabs.Screen key={screen.name} name={screen.name} options={{ title: t(screen.title) }}>
+            {() => <ScreenFrame screen={screen} />}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}

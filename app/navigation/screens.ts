@@ -1,0 +1,23 @@
+import { locationsScreens } from '@/app/locations/screens';
+import { moreScreens } from '@/app/more/screens';
+import type { NamedScreen } from '@/hooks/use-screens';
+import type { ScreenName } from '@/src/navigation';
+
+// prettier-ignore
+const features = [
+  locationsScreens,
+  moreScreens,
+];
+
+/** Every screen, with the tabs first and in their order. */
+export const screens: NamedScreen[] = features
+  .flatMap((feature) =>
+    Object.entries(feature).map(([name, entry]) => ({ ...entry, name: name as ScreenName })),
+  )
+  .sort((first, second) => (first.tab?.order ?? 99) - (second.tab?.order ?? 99));
+
+/** The tab that stays lit while this screen is open. */
+export function tabOf(name: string): string {
+  const parent = screens.find((screen) => screen.name === name)?.parent;
+  return parent ? tabOf(parent) : name;
+}

@@ -1,0 +1,46 @@
+import type { Location } from '@bellwether/contract/locations/schemas';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui/empty-state';
+import { OptionList } from '@/components/ui/option-list';
+import { RowGroup } from '@/components/ui/row';
+import { Screen } from '@/components/ui/screen';
+import { useCurrentLocation, useMe } from '@/hooks/use-me';
+import { useSheet } from '@/hooks/use-sheet';
+import { chooseLocation } from '@/src/store/location';
+import { LocationSheet } from './location-sheet';
+
+interface Props {
+  title: string;
+  children: (location: Location) => ReactNode;
+}
+
+/** For a screen that needs one location. It starts afresh on a switch, and under "All locations" offers them. */
+export function AtOneLocation({ title, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { locations } = useMe();
+  const current = useCurrentLocation();
+  const sheet = useSheet();
+  if (current) return <Fragment key={current.id}>{children(current)}</Fragment>;
+
+  return (
+    <Screen title={title} subtitle={t('locations.choose')}>
+      {locations.length === 0 ? (
+        <EmptyState
+          icon="business-outline"
+          title={t('locations.none')}
+          message={t('locations.none_message')}
+          action={{ label: t('locations.add'), onPress: sheet.open }}
+        />
+      ) : (
+        <RowGroup>
+          <OptionList
+            options={locations.map(({ id, name }) => ({ value: id, label: name }))}
+            onChoose={chooseLocation}
+          />
+        </RowGroup>
+      )}
+      {sheet.isOpen && <LocationSheet onSaved={({ id }) => chooseLocation(id)} onClose={sheet.close} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { corner, space, wash, type Tone } from '@/src/theme';
+import { Text } from './text';
+
+export function Badge({ label, tone = 'muted' }: { label: string; tone?: Tone }): ReactElement {
+  return (
+    <View style={[styles.badge, { backgroundColor: wash[tone] }]}>
+      <Text variant="badge" tone={tone} numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { paddingHorizontal: space.tight, paddingVertical: 3, borderRadius: corner.round },
+});

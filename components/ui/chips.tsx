@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { IconName } from '@/src/navigation';
+import { color, corner, ink, size, space } from '@/src/theme';
+import { Icon } from './icon';
+import { Tappable, type TappableProps } from './tappable';
+import { Text } from './text';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+}
+
+interface ChipProps extends TappableProps {
+  label: string;
+  isActive?: boolean;
+  icon?: IconName;
+  trailingIcon?: IconName;
+}
+
+export function Chip({ label, isActive, icon, trailingIcon, ...rest }: ChipProps): ReactElement {
+  const tone = isActive ? 'accent' : 'muted';
+  return (
+    <Tappable aria-label={label} {...rest} style={styles.target}>
+      <View style={[styles.pill, isActive && styles.active]}>
+        {icon && <Icon name={icon} tone={tone} size={16} />}
+        <Text variant="control" tone={tone} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} tone={tone} size={16} />}
+      </View>
+    </Tappable>
+  );
+}
+
+interface ChipTabsProps<Value> {
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** The sections of a screen, on one line that scrolls. */
+export function ChipTabs<Value extends string>({
+  options,
+  value,
+  onChange,
+}: ChipTabsProps<Value>): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      style={styles.tabs}
+      contentContainerStyle={styles.tabsContent}
+    >
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="tab"
+          label={option.label}
+          aria-selected={option.value === value}
+          isActive={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.touch, maxWidth: '100%', justifyContent: 'center', borderRadius: corner.chip },
+  pill: {
+    minHeight: 36,
+    minWidth: size.touch,
+    paddingHorizontal: 14,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderRadius: corner.chip,
+    borderWidth: 1,
+    borderColor: color.line,
+    backgroundColor: color.card,
+  },
+  active: { borderColor: ink.accent, backgroundColor: color.accentSoft },
+  label: { flexShrink: 1 },
+  tabs: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.base, marginVertical: -space.hair },
+  tabsContent: { gap: space.tight, paddingHorizontal: space.base },
+});

@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Pages } from '@/hooks/use-read';
+import { Button } from './button';
+import { EmptyState, type EmptyStateProps } from './empty-state';
+import { Loaded } from './loaded';
+import { PullToRefresh } from './refresh';
+
+interface Props<Item> {
+  pages: Pages<Item>;
+  renderItem: (item: Item, index: number) => ReactElement;
+  empty: EmptyStateProps;
+  header?: ReactElement | null;
+}
+
+/** For a short list inside a scrolling screen, where a list can't scroll by itself. */
+export function ShowMore({ pages }: { pages: Pages<unknown> }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    pages.hasNextPage && (
+      <Button
+        kind="quiet"
+        label={t('common.show_more')}
+        isBusy={pages.isFetchingNextPage}
+        onPress={() => void pages.fetchNextPage()}
+      />
+    )
+  );
+}
+
+/** A list route's items, with its loading, empty and error states, fetching more as it scrolls. */
+export function PagedList<Item extends { id: string | number }>({
+  pages,
+  renderItem,
+  empty,
+  header,
+}: Props<Item>): ReactElement {
+  function handleEndReached(): void {
+    if (pages.hasNextPage && !pages.isFetching && !pages.isError) void pages.fetchNextPage();
+  }
+  return (
+    <Loaded query={pages} isInset>
+      {(items) => (
+        <FlashList
+          data={items}
+          keyExtractor={(item) => String(item.id)}
+          renderItem={({ item, index }) => renderItem(item, index)}
+          onEndReached={handleEndReached}
+          onEndReachedThreshold={2}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={<PullToRefresh />}
+          ListHeaderComponent={header}
+          ListEmptyComponent={<EmptyState {...empty} />}
+          ListFooterComponent={<ShowMore pages={pages} />}
+        />
+      )}
+    </Loaded>
+  );
+}

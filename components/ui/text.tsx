@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import { ink, typeScale, type Ink } from '@/src/theme';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeScale;
+  /** Details and labels are muted unless given another. */
+  tone?: Ink;
+}
+
+export function Text({ variant = 'body', tone, style, ...rest }: Props): ReactElement {
+  const isQuiet = variant === 'detail' || variant === 'label';
+  return (
+    <NativeText
+      {...rest}
+      style={[typeScale[variant], { color: ink[tone ?? (isQuiet ? 'muted' : 'plain')] }, style]}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './scripts/find-chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './server/test/support/template-database.ts',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    launchOptions: { executablePath: findChromium() },
+    actionTimeout: 15_000,
+    locale: 'en-US',
+    timezoneId: 'America/New_York',
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    {
+      name: 'phone',
+      use: { viewport: { width: 390, height: 844 }, hasTouch: true },
+      grepInvert: /@tablet-only/,
+    },
+    // The acceptance checks run at both sizes, as does any test tagged @tablet.
+    { name: 'tablet', use: { viewport: { width: 1180, height: 820 } }, grep: /acceptance check|@tablet/ },
+  ],
+});

@@ -1,0 +1,23 @@
+import { logContact } from '@bellwether/contract/members/routes';
+import type { NewContactLog } from '@bellwether/contract/members/schemas';
+import type { QueryClient } from '@tanstack/react-query';
+import type { Services } from '@/src/services/services';
+import { refreshQueries } from './refresh-queries';
+
+export interface Delivery extends Services {
+  queryClient: QueryClient;
+}
+
+/** What shows a queued log before the server knows of it. */
+type QueuedContactLog = NewContactLog & { memberName: string };
+
+/** How each kind of queued write is sent. A sender resolves once the screens show the saved record. */
+export const outboxSenders = {
+  async contact_log({ api, queryClient }: Delivery, log: QueuedContactLog): Promise<void> {
+    await api.call(logContact, log);
+    await refreshQueries(queryClient, { topics: ['contact_log'] });
+  },
+};
+
+export type OutboxKind = keyof typeof outboxSenders;
+export type OutboxPayload<Kind extends OutboxKind> = Parameters<(typeof outboxSenders)[Kind]>[1];

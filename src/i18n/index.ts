@@ -1,0 +1,47 @@
+import type { Problem } from '@bellwether/contract/errors';
+import { Language, languageFor } from '@bellwether/contract/language';
+import { wordings, type WordingValues } from '@bellwether/contract/wording';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import * as en from './locales/en';
+import * as es from './locales/es';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en; contract: Record<string, string> };
+  }
+}
+
+const [deviceLocale] = getLocales();
+
+export const deviceLanguage = languageFor(deviceLocale.languageCode);
+
+/** Words follow the chosen language, while dates and numbers keep the device's region. */
+export function localeFor(language: string): string {
+  return deviceLocale.regionCode ? `${language}-${deviceLocale.regionCode}` : language;
+}
+
+export const i18n = createInstance();
+void i18n.use(initReactI18next).init({
+  lng: deviceLanguage,
+  fallbackLng: 'en',
+  resources: { en: { translation: { ...en } }, es: { translation: { ...es } satisfies typeof en } },
+  interpolation: { escapeValue: false },
+});
+for (const language of Language.options) {
+  for (const wording of wordings) i18n.addResourceBundle(language, 'contract', wording[language], true);
+}
+
+/** The wording that the app shares with the server, for a key such as `audit.goal.created`. */
+export function sharedWording(key: string, values?: WordingValues): string {
+  return i18n.t(key, { ...values, ns: 'contract' });
+}
+
+export function describeProblem({ code, values }: Problem): string {
+  // A newer server may refuse for a reason that this version has no words for.
+  return sharedWording(
+    i18n.exists(`errors.${code}`, { ns: 'contract' }) ? `errors.${code}` : 'errors.unexpected',
+    values,
+  );
+}

@@ -1,0 +1,12 @@
+import Toast from 'react-native-toast-message';
+import { problemOfError } from '@/src/api/api-error';
+import { describeProblem } from '@/src/i18n';
+
+export function showConfirmation(message: string): void {
+  // A sheet that is closing would take its own toasts with it.
+  setTimeout(() => Toast.show({ type: 'success', text1: message, visibilityTime: 2500 }), 100);
+}
+
+export function showFailure(error: unknown): void {
+  Toast.show({ type: 'error', text1: describeProblem(problemOfError(error)), visibilityTime: 6000 });
+}
