@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { Id } from '../primitives';
 
 export const SourceKind = z.enum(['members', 'visits', 'sales']);
 export type SourceKind = z.infer<typeof SourceKind>;
@@ -54,7 +55,7 @@ export const Mapping = z.object({
   decimalMarks: z.partialRecord(Field, DecimalMark).optional(),
   statuses: z.record(FileText, StatusMeaning).optional(),
   /** The location of each value in the studio column; null where it is someone else's. */
-  studios: z.record(FileText, z.uuid().nullable()).optional(),
+  studios: z.record(FileText, Id.nullable()).optional(),
 });
 export type Mapping = z.infer<typeof Mapping>;
 
@@ -70,7 +71,7 @@ export type SeenStudio = z.infer<typeof SeenStudio>;
 /** What the reader can't know. Each is answered in the mapping. */
 export const Question = z.discriminatedUnion('type', [
   z.object({ type: z.literal('identity') }),
-  z.object({ type: z.literal('column'), field: Field }),
+  z.object({ type: z.enum(['date_column', 'amount_column', 'studio_column']), field: Field }),
   z.object({ type: z.literal('lost_column'), field: Field, column: z.string() }),
   z.object({ type: z.literal('date_order'), column: z.string(), value: z.string() }),
   z.object({ type: z.literal('decimal_mark'), field: Field, column: z.string(), value: z.string() }),

@@ -1,6 +1,6 @@
 import type { Paging, PagingStyle } from '@bellwether/contract/sources/mapping';
 import { keyOf } from '../reader/cells';
-import { Refusal } from '../reader/refusal';
+import { ExportError } from '../reader/export-error';
 import { isLink, type PagingHints } from './paging-hints';
 
 export interface PulledPage {
@@ -112,7 +112,7 @@ export function createPager(paging: Paging): (page: PulledPage) => string | null
 
     const url = urlAfter(page, style, paging.parameter);
     // Part of a members list would cancel everyone on the pages that we can't reach.
-    if (!url && more) throw new Refusal('pull_paging_stuck');
+    if (!url && more) throw new ExportError('pull_paging_stuck');
     return url;
   };
 }

@@ -4,7 +4,6 @@ import { type Columns, findHeader, matchHeaders } from './match-headers';
 import type { Table } from './table';
 
 const IDENTIFIERS: Field[] = ['memberId', 'email', 'fullName', 'firstName', 'lastName'];
-const REQUIRED: Record<SourceKind, Field[]> = { members: [], visits: ['date'], sales: ['date', 'amount'] };
 
 /** Without one of these a file still reads, but gives other figures. */
 const DECISIVE: Field[] = ['status', 'studio'];
@@ -57,7 +56,7 @@ export function askAboutColumns(
   const decisive = table.omitsBlankColumns ? DECISIVE : [...DECISIVE, ...DECISIVE_BUT_OFTEN_BLANK];
   for (const field of FIELDS_OF[kind].filter((each) => !columns[each])) {
     const column = mapping.columns?.[field];
-    if (REQUIRED[kind].includes(field)) questions.push({ type: 'column', field });
+    if (field === 'date' || field === 'amount') questions.push({ type: `${field}_column`, field });
     else if (column && decisive.includes(field)) questions.push({ type: 'lost_column', field, column });
   }
   return questions;

@@ -5,6 +5,7 @@ import type {
   SeenStudio,
   SourceKind,
 } from '@bellwether/contract/sources/mapping';
+import type { Way } from '@bellwether/contract/sources/imports';
 import { textOf } from './cells';
 import { askAboutColumns, chooseColumns } from './choose-columns';
 import { decideNotation } from './notation';
@@ -19,7 +20,7 @@ export interface ReadingOptions {
   kind: SourceKind;
   mapping: Mapping;
   studios: Studio[];
-  way: 'upload' | 'pull' | 'push';
+  way: Way;
 }
 
 /** Everything that is decided for a file as a whole. Its rows can be read once no question is left. */
@@ -43,7 +44,7 @@ function askAboutStudios(
   if (!column) {
     // A chain's visits can find their members without it.
     const isNeeded = studios.length > 1 && kind !== 'visits' && sheet.table.rows.length > 0;
-    return isNeeded ? [{ type: 'column', field: 'studio' }] : [];
+    return isNeeded ? [{ type: 'studio_column', field: 'studio' }] : [];
   }
   if (!seen[0] || seen.some(({ locationId }) => locationId)) return [];
   // A feed's batch may hold only a sister studio's rows. An upload that does is the wrong file.

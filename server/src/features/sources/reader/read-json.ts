@@ -1,7 +1,7 @@
 import type { SourceKind } from '@bellwether/contract/sources/mapping';
 import { type Cell, textOf } from './cells';
 import { countKnownHeaders } from './match-headers';
-import { Refusal } from './refusal';
+import { ExportError } from './export-error';
 import { checkSize, type Table } from './table';
 
 type JsonObject = Record<string, unknown>;
@@ -59,7 +59,7 @@ function parse(text: string): unknown {
   try {
     return JSON.parse(quoteLongIntegers(text));
   } catch {
-    throw new Refusal('export_broken_json');
+    throw new ExportError('export_broken_json');
   }
 }
 
@@ -76,7 +76,7 @@ export function readJsonPage(text: string, kind: SourceKind, saved: string[]): J
   });
 
   const [rows] = lists.sort((a, b) => b.fit - a.fit || b.records.length - a.records.length);
-  if (!rows) throw new Refusal('export_json_without_rows');
+  if (!rows) throw new ExportError('export_json_without_rows');
   for (const name of envelope.keys()) {
     if (rows.name === '' || name.startsWith(`${rows.name}.`)) envelope.delete(name);
   }

@@ -2,7 +2,7 @@ import type { SourceKind } from '@bellwether/contract/sources/mapping';
 import { unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import type { Cell } from './cells';
-import { Refusal } from './refusal';
+import { ExportError } from './export-error';
 import { findHeaderRow, type Table, tableOfGrid } from './table';
 
 const MAX_UNPACKED_MB = 100;
@@ -14,7 +14,7 @@ function unpackWithinLimit(bytes: Uint8Array): Uint8Array {
     filter: ({ name, originalSize }) => {
       unpacked += originalSize;
       if (unpacked > MAX_UNPACKED_MB * 1024 * 1024) {
-        throw new Refusal('export_workbook_too_large', { limit: MAX_UNPACKED_MB });
+        throw new ExportError('export_workbook_too_large', { limit: MAX_UNPACKED_MB });
       }
       return /\.(?:xml|rels)$/.test(name);
     },
@@ -30,17 +30,16 @@ function cellOf(value: unknown): Cell {
   return Number.isNaN(toTheSecond.getTime()) ? '#VALUE!' : toTheSecond.toISOString().slice(0, 19);
 }
 
-async function readSheets(bytes: Uint8Array): Promise<Cell[][][]> {
+export async function readSheets(bytes: Uint8Array): Promise<Cell[][][]> {
   try {
     const sheets = await readExcelFile(unpackWithinLimit(bytes));
     return sheets.map(({ data }) => data.map((row) => row.map(cellOf)));
   } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal('export_broken_workbook');
+    throw error instanceof ExportError ? error : new ExportError('export_broken_workbook');
   }
 }
 
-export async function readWorkbook(bytes: Uint8Array, kind: SourceKind, saved: string[]): Promise<Table> {
-  const sheets = await readSheets(bytes);
+export function tableOfBestSheet(sheets: Cell[][][], kind: SourceKind, saved: string[]): Table {
   const fits = sheets.map((sheet) => findHeaderRow(sheet, kind, saved).fit);
   return tableOfGrid(sheets[fits.indexOf(Math.max(...fits))] ?? [], kind, saved);
 }

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { interpret } from './interpret';
 import { readMemberRows } from './member-rows';
-import { readTable } from './read-table';
+import { openExport } from './read-table';
 import { RowValues } from './row-values';
 import { readSaleRows } from './sale-rows';
 import { readVisitRows } from './visit-rows';
@@ -21,7 +21,7 @@ const ROW_READERS = { members: readMemberRows, visits: readVisitRows, sales: rea
 const sample = (name) => readFileSync(new URL(`../../../../test/samples/${name}`, import.meta.url), 'utf8');
 
 async function read(kind, content, mapping = {}, studios = [HARBOR]) {
-  const table = await readTable([Buffer.from(content)], kind, mapping);
+  const table = (await openExport([Buffer.from(content)]))(kind, mapping);
   const interpretation = interpret(table, { kind, mapping, studios, way: 'upload' });
   const values = new RowValues(interpretation, studios);
   const rows = ROW_READERS[kind](values);

@@ -2,7 +2,7 @@ import type { Field, StatusMeaning } from '@bellwether/contract/sources/mapping'
 import { parseAmount } from './amounts';
 import { type Moment, parseMoment } from './dates';
 import type { Interpretation } from './interpret';
-import { Refusal } from './refusal';
+import { ExportError } from './export-error';
 import type { Sheet } from './sheet';
 import { SkipList } from './skip-list';
 import type { Studio } from './studios';
@@ -42,7 +42,7 @@ export class RowValues {
       places.set(id, { locationId: id, zone, today });
     }
     const [first] = places.values();
-    if (!first) throw new Refusal('source_without_location');
+    if (!first) throw new ExportError('source_without_location');
     this.places = new Map(interpretation.studios.map(({ key, locationId }) => [key, places.get(locationId)]));
     this.defaultPlace =
       this.sheet.columns.studio || studios.length > 1 ? { ...first, locationId: null } : first;

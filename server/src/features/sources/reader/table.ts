@@ -1,7 +1,7 @@
 import type { SourceKind } from '@bellwether/contract/sources/mapping';
 import { type Cell, textOf } from './cells';
 import { countKnownHeaders } from './match-headers';
-import { Refusal } from './refusal';
+import { ExportError } from './export-error';
 
 export const MAX_ROWS = 500_000;
 export const HEADER_SEARCH_ROWS = 50;
@@ -27,8 +27,8 @@ const FOOTNOTE =
 const DATE_OR_EMAIL = /\d[-/]\w+[-/]\d|\d\.\d\d?\.\d|@/;
 
 export function checkSize(rows: number, columns: number): void {
-  if (rows > MAX_ROWS) throw new Refusal('export_too_many_rows', { limit: MAX_ROWS });
-  if (columns > MAX_COLUMNS) throw new Refusal('export_too_many_columns', { limit: MAX_COLUMNS });
+  if (rows > MAX_ROWS) throw new ExportError('export_too_many_rows', { limit: MAX_ROWS });
+  if (columns > MAX_COLUMNS) throw new ExportError('export_too_many_columns', { limit: MAX_COLUMNS });
 }
 
 function filled(cells: Cell[]): string[] {
@@ -87,7 +87,7 @@ function isGrandTotal(cells: Cell[], width: number): boolean {
 export function tableOfGrid(grid: Cell[][], kind: SourceKind, saved: string[]): Table {
   const header = findHeaderRow(grid, kind, saved);
   const headerCells = grid[header.index];
-  if (!headerCells || header.fit === 0) throw new Refusal('export_empty');
+  if (!headerCells || header.fit === 0) throw new ExportError('export_empty');
 
   const headerTexts = filled(headerCells);
   const rows: Row[] = [];

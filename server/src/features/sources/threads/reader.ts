@@ -1,0 +1,41 @@
+import { once } from 'node:events';
+import type { Worker } from 'node:worker_threads';
+import { Refusal } from '../../../core/refusal';
+import type { StartReaderThread } from '../../../ports/reader-thread';
+import type { TaskInput, TaskName, TaskOutput, TaskReply } from './tasks';
+
+const MAX_HEAP_MB = 1024;
+const MAX_TASK_MS = 120_000;
+const IDLE_MS = 30_000;
+
+/** One thread, started when it is needed and ended when it has been idle. It runs one task at a time. */
+export class Reader {
+  private thread?: Worker;
+  private idleTimer?: NodeJS.Timeout;
+
+  constructor(private readonly start: StartReaderThread) {}
+
+  async run<Name extends TaskName>(name: Name, input: TaskInput<Name>): Promise<TaskOutput<Name>> {
+    clearTimeout(this.idleTimer);
+    const thread = (this.thread ??= this.start({ resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB } }));
+    thread.postMessage({ name, input });
+    const [reply] = (await once(thread, 'message', { signal: AbortSignal.timeout(MAX_TASK_MS) }).catch(
+      (error: NodeJS.ErrnoException) => {
+        this.end();
+        const isOverLimit = error.code === 'ERR_WORKER_OUT_OF_MEMORY' || error.code === 'ABORT_ERR';
+        throw isOverLimit ? new Refusal(422, { code: 'export_too_complex' }) : error;
+      },
+    )) as [TaskReply<TaskOutput<Name>>];
+
+    thread.unref();
+    this.idleTimer = setTimeout(() => this.end(), IDLE_MS).unref();
+    if ('problem' in reply) throw new Refusal(422, reply.problem);
+    return reply.output;
+  }
+
+  /** Gives the thread's memory back at once. */
+  end(): void {
+    void this.thread?.terminate();
+    this.thread = undefined;
+  }
+}
