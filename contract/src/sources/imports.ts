@@ -11,7 +11,14 @@ export const Warning = z.discriminatedUnion('type', [
   z.object({ type: z.literal('older_list') }),
   z.object({ type: z.literal('many_cancelled'), location: z.string(), cancelled: z.int(), members: z.int() }),
   z.object({ type: z.literal('unmatched_visits'), unmatched: z.int(), visits: z.int() }),
-  z.object({ type: z.literal('lowers_closed_month'), location: z.string(), month: z.string(), currency: z.string(), before: z.number(), after: z.number() }),
+  z.object({
+    type: z.literal('lowers_closed_month'),
+    location: z.string(),
+    month: z.string(),
+    currency: z.string(),
+    before: z.number(),
+    after: z.number(),
+  }),
   z.object({ type: z.literal('overlapping_source'), source: z.string() }),
 ]);
 export type Warning = z.infer<typeof Warning>;
@@ -19,11 +26,19 @@ export type Warning = z.infer<typeof Warning>;
 export const Answers = z.object({
   /** Takes the place of the saved mapping, and is saved if the import succeeds. */
   mapping: Mapping.optional(),
-  confirmed: z.array(z.enum(Warning.options.map(({ shape }) => shape.type.value))).max(20).optional(),
+  confirmed: z
+    .array(z.enum(Warning.options.map(({ shape }) => shape.type.value)))
+    .max(20)
+    .optional(),
 });
 export type Answers = z.infer<typeof Answers>;
 
-export const MonthOfSales = z.object({ month: z.string(), currency: z.string(), amount: z.number(), count: z.int() });
+export const MonthOfSales = z.object({
+  month: z.string(),
+  currency: z.string(),
+  amount: z.number(),
+  count: z.int(),
+});
 export type MonthOfSales = z.infer<typeof MonthOfSales>;
 
 /** What an import leaves behind, at the locations that it reached. */

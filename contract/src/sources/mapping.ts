@@ -87,7 +87,6 @@ export const SkipReason = z.enum([
   'bad_date',
   'no_amount',
   'bad_amount',
-  'no_sale_id',
   'ambiguous_person',
   'matched_nobody',
   'other_studio',

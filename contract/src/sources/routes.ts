@@ -12,7 +12,8 @@ export const listSources = {
   url: '/sources',
   config: { access: 'sources.import', topics: ['source'] },
   schema: {
-    summary: "A location's sources or, with none given, all of the caller's. Admins also get those for all locations.",
+    summary:
+      "A location's sources or, with none given, all of the caller's. Admins also get those for all locations.",
     querystring: PageQuery.extend({ locationId: Id.optional(), search: Search }),
     response: { 200: pageOf(Source) },
   },
@@ -29,21 +30,34 @@ export const createSource = {
   method: 'POST',
   url: '/sources',
   config: { access: 'sources.import' },
-  schema: { summary: 'Add a source. Only admins set up a pull, or leave out the location.', body: NewSource, response: { 200: Source } },
+  schema: {
+    summary: 'Add a source. Only admins set up a pull, or leave out the location.',
+    body: NewSource,
+    response: { 200: Source },
+  },
 } satisfies Route;
 
 export const updateSource = {
   method: 'PATCH',
   url: '/sources/:id',
   config: { access: 'sources.import' },
-  schema: { summary: 'Change a source. A null url ends its pull.', params: ById, body: SourceChanges, response: { 200: Source } },
+  schema: {
+    summary: 'Change a source. A null url ends its pull.',
+    params: ById,
+    body: SourceChanges,
+    response: { 200: Source },
+  },
 } satisfies Route;
 
 export const removeSource = {
   method: 'DELETE',
   url: '/sources/:id',
   config: { access: 'sources.import' },
-  schema: { summary: 'Remove a source with its sales, and cancel the members that only it knew', params: ById, response: { 200: Done } },
+  schema: {
+    summary: 'Remove a source with its sales, and cancel the members that only it knew',
+    params: ById,
+    response: { 200: Done },
+  },
 } satisfies Route;
 
 export const matchSource = {
@@ -72,14 +86,23 @@ export const importFile = {
   method: 'POST',
   url: '/sources/:id/imports',
   config: { access: 'sources.import' },
-  schema: { summary: 'Import a file (multipart: file, fileName?, answers? as JSON)', params: ById, response: { 200: Import } },
+  schema: {
+    summary: 'Import a file (multipart: file, fileName?, answers? as JSON)',
+    params: ById,
+    response: { 200: Import },
+  },
 } satisfies Route;
 
 export const previewSync = {
   method: 'POST',
   url: '/sources/:id/sync/preview',
   config: { access: 'sources.import' },
-  schema: { summary: 'What a sync would do. Changes nothing.', params: ById, body: SyncRequest, response: { 200: Preview } },
+  schema: {
+    summary: 'What a sync would do. Changes nothing.',
+    params: ById,
+    body: SyncRequest,
+    response: { 200: Preview },
+  },
 } satisfies Route;
 
 export const syncSource = {
@@ -93,7 +116,12 @@ export const listImports = {
   method: 'GET',
   url: '/sources/:id/imports',
   config: { access: 'sources.import', topics: ['source'] },
-  schema: { summary: "A source's history, newest first", params: ById, querystring: PageQuery, response: { 200: pageOf(ImportSummary) } },
+  schema: {
+    summary: "A source's history, newest first",
+    params: ById,
+    querystring: PageQuery,
+    response: { 200: pageOf(ImportSummary) },
+  },
 } satisfies Route;
 
 export const getImport = {
@@ -107,7 +135,11 @@ export const issuePushToken = {
   method: 'POST',
   url: '/sources/:id/push-token',
   config: { access: 'sources.import' },
-  schema: { summary: 'Make a push token, shown this once. It replaces the one before.', params: ById, response: { 200: PushToken } },
+  schema: {
+    summary: 'Make a push token, shown this once. It replaces the one before.',
+    params: ById,
+    response: { 200: PushToken },
+  },
 } satisfies Route;
 
 export const revokePushToken = {

@@ -1,6 +1,6 @@
 import type { Problem } from '../errors';
-import type { Warning } from './imports';
-import type { Field, Question, SourceKind, StatusMeaning } from './mapping';
+import type { ImportResult, Warning } from './imports';
+import type { Field, Question, SkipReason, SourceKind, StatusMeaning } from './mapping';
 
 export const MAX_EXPORT_MB = 25;
 export const MAX_EXPORT_BYTES = MAX_EXPORT_MB * 1024 * 1024;
@@ -37,4 +37,19 @@ export function problemOfAsking({ type, ...values }: Question | Warning): Proble
 /** Whether an import stopped for a person's answer, and not for a fault. */
 export function awaitsAnswer(problem: Problem | null): boolean {
   return problem?.code.startsWith('ask_') ?? false;
+}
+
+const FAULTS: SkipReason[] = ['extra_cells', 'no_identity', 'no_date', 'bad_date', 'no_amount', 'bad_amount'];
+
+/** Whether a row was skipped because it can't be read, as against being left out on purpose. */
+export function isFault(reason: SkipReason): boolean {
+  return FAULTS.includes(reason);
+}
+
+/** Refuses a file of which no row can be read, as when the wrong column is taken for the date. */
+export function findUnreadable({ rowCount, skipped }: ImportResult): Problem | undefined {
+  const faults = skipped.filter(({ reason }) => isFault(reason));
+  const first = faults[0]?.rows[0];
+  const isAll = faults.reduce((sum, { count }) => sum + count, 0) === rowCount;
+  return first && isAll ? { code: 'export_unreadable_rows', values: first } : undefined;
 }

@@ -23,24 +23,40 @@ export const Source = z.object({
   paging: Paging,
   hasPushToken: z.boolean(),
   lastImportAt: Instant.nullable(),
-  pullProblem: StoredProblem.nullable(),
-  pushProblem: StoredProblem.nullable(),
+  /** Why its last pull or push failed. */
+  problem: StoredProblem.nullable(),
+  problemWay: FeedWay.nullable(),
 });
 export type Source = z.infer<typeof Source>;
 
-export const PullUrl = text(2000).min(1).refine((url) => /^https?:\/\/[^\s/?#{]+(?:[/?#]\S*)?$/i.test(url), refusedAs('pull_url_invalid'));
+export const PullUrl = text(2000)
+  .min(1)
+  .refine((url) => /^https?:\/\/[^\s/?#{]+(?:[/?#]\S*)?$/i.test(url), refusedAs('pull_url_invalid'));
 
 export const SecretHeader = z.object({
-  name: text(100).min(1).refine((name) => /^[\w-]*$/.test(name), refusedAs('header_name_invalid')),
+  name: text(100)
+    .min(1)
+    .refine((name) => /^[\w-]*$/.test(name), refusedAs('header_name_invalid')),
   /** Left out to keep the value that is stored under this name. */
-  value: text(4000).refine((value) => /^[\x20-\x7E]*$/.test(value), refusedAs('header_value_invalid')).optional(),
+  value: text(4000)
+    .refine((value) => /^[\x20-\x7E]*$/.test(value), refusedAs('header_value_invalid'))
+    .optional(),
 });
 export type SecretHeader = z.infer<typeof SecretHeader>;
 
-export const PullSettings = z.object({ url: PullUrl, headers: z.array(SecretHeader).max(10), paging: Paging });
+export const PullSettings = z.object({
+  url: PullUrl,
+  headers: z.array(SecretHeader).max(10),
+  paging: Paging,
+});
 export type PullSettings = z.infer<typeof PullSettings>;
 
-export const SourceChanges = PullSettings.extend({ url: PullUrl.nullable(), name: Name, isComplete: z.boolean(), mapping: Mapping }).partial();
+export const SourceChanges = PullSettings.extend({
+  url: PullUrl.nullable(),
+  name: Name,
+  isComplete: z.boolean(),
+  mapping: Mapping,
+}).partial();
 export type SourceChanges = z.infer<typeof SourceChanges>;
 
 export const NewSource = SourceChanges.extend({ locationId: Id.nullish(), kind: SourceKind, name: Name });
@@ -50,6 +66,8 @@ export type NewSource = z.infer<typeof NewSource>;
 export const SourceMatch = z.object({
   /** Null where it needs a new source. */
   source: Source.nullable(),
+  /** Whether no other source fits as well, so that the file can go in unseen. */
+  isCertain: z.boolean(),
   kind: SourceKind,
   /** It lists no current member, as a freeze report doesn't. */
   looksPartial: z.boolean(),

@@ -19,7 +19,12 @@ interface InspectedPage {
 }
 
 /** Null for a CSV or a workbook, which has no pages. */
-export async function inspectPage({ body, kind, mapping, paging }: PageToInspect): Promise<InspectedPage | null> {
+export async function inspectPage({
+  body,
+  kind,
+  mapping,
+  paging,
+}: PageToInspect): Promise<InspectedPage | null> {
   const content = await contentOf(body);
   if (content.format !== 'json') return null;
   const { records, envelope } = readJsonPage(content.text, kind, savedHeadersOf(mapping));

@@ -8,6 +8,7 @@ import { FeedError, type FeedFailure } from '../../../ports/studio-feed';
 import type { StoredSource } from '../queries';
 import { ExportError } from '../reader/export-error';
 import type { Studio } from '../reader/studios';
+import { withReader } from '../threads/with-reader';
 import { createPager } from './next-page';
 import { unsealHeaders } from './secret-headers';
 
@@ -17,23 +18,35 @@ const MAX_PULL_MS = 10 * MINUTE_MS;
 const OVERLAP_DAYS = 7;
 const FIRST_PULL_DAYS = 365;
 
-function firstUrl({ url, lastPulledAt }: StoredSource, studios: Studio[]): string {
-  if (!url) throw new ExportError('source_not_pulled');
+type PulledSource = StoredSource & { url: string };
+
+function firstUrl({ url, lastPulledAt }: PulledSource, studios: Studio[]): string {
   const studioId = studios[0]?.sourceStudioId ?? '';
   if (url.includes('{studioId}') && !studioId) throw new ExportError('pull_no_studio_id');
   const starts = studios.map(({ timezone, today }) =>
-    lastPulledAt ? shiftDay(localDay(lastPulledAt, timezone), -OVERLAP_DAYS) : shiftDay(today, -FIRST_PULL_DAYS),
+    lastPulledAt
+      ? shiftDay(localDay(lastPulledAt, timezone), -OVERLAP_DAYS)
+      : shiftDay(today, -FIRST_PULL_DAYS),
   );
   return url
     .replaceAll('{studioId}', encodeURIComponent(studioId))
     .replaceAll('{from}', starts.sort()[0] ?? '')
-    .replaceAll('{to}', studios.map(({ today }) => today).sort().at(-1) ?? '');
+    .replaceAll(
+      '{to}',
+      studios
+        .map(({ today }) => today)
+        .sort()
+        .at(-1) ?? '',
+    );
 }
 
 function problemOf(failure: FeedFailure): Problem {
   switch (failure.cause) {
     case 'refused':
-      return { code: [401, 403].includes(failure.status) ? 'pull_unauthorized' : 'pull_refused', values: { status: failure.status } };
+      return {
+        code: [401, 403].includes(failure.status) ? 'pull_unauthorized' : 'pull_refused',
+        values: { status: failure.status },
+      };
     case 'busy':
       return { code: 'pull_busy', values: { seconds: failure.retryAfterSeconds } };
     case 'too_large':
@@ -52,12 +65,18 @@ async function followPages({ runtime }: Scope, source: StoredSource, start: stri
   const seen = new Set<string>();
   let [rowsSoFar, bytesSoFar] = [0, 0];
 
-  for (let url: string | null = start; url; ) {
+  for (let url: string | null = start; url;) {
     if (pages.length === MAX_PAGES) throw new ExportError('pull_too_many_pages', { limit: MAX_PAGES });
     const headers = new URL(url).origin === new URL(start).origin ? secrets : {};
-    const { body, nextLink } = await runtime.ports.studioFeed.fetchPage({ url, headers, maxBytes: MAX_EXPORT_BYTES, signal });
+    const { body, nextLink } = await runtime.ports.studioFeed.fetchPage({
+      url,
+      headers,
+      maxBytes: MAX_EXPORT_BYTES,
+      signal,
+    });
     bytesSoFar += body.length;
-    if (bytesSoFar > MAX_PULL_MB * 1024 * 1024) throw new ExportError('pull_too_large', { limit: MAX_PULL_MB });
+    if (bytesSoFar > MAX_PULL_MB * 1024 * 1024)
+      throw new ExportError('pull_too_large', { limit: MAX_PULL_MB });
 
     const page = await withReader(runtime, body.length, (reader) =>
       reader.run('inspectPage', { body, kind, paging, mapping: source.mapping ?? {} }),
@@ -74,7 +93,11 @@ async function followPages({ runtime }: Scope, source: StoredSource, start: stri
 }
 
 /** Every page of the source's feed, or none. */
-export async function pullPages(scope: Scope, source: StoredSource, studios: Studio[]): Promise<Uint8Array[]> {
+export async function pullPages(
+  scope: Scope,
+  source: PulledSource,
+  studios: Studio[],
+): Promise<Uint8Array[]> {
   try {
     return await followPages(scope, source, firstUrl(source, studios));
   } catch (error) {

@@ -9,7 +9,9 @@ function keyFrom(appSecret: string): Uint8Array {
 }
 
 export function sealHeaders(appSecret: string, headers: Headers): Promise<string> {
-  return new EncryptJWT({ headers }).setProtectedHeader({ alg: 'dir', enc: 'A256GCM' }).encrypt(keyFrom(appSecret));
+  return new EncryptJWT({ headers })
+    .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
+    .encrypt(keyFrom(appSecret));
 }
 
 export async function unsealHeaders(appSecret: string, sealed: string | null): Promise<Headers> {

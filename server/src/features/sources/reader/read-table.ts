@@ -63,7 +63,9 @@ export async function openExport(
     const sheets = await readSheets(first);
     return (kind, mapping) => tableOfBestSheet(sheets, kind, savedHeadersOf(mapping));
   }
-  if (content.format === 'csv') return (kind, mapping) => readCsv(content.text, kind, savedHeadersOf(mapping), openingOnly);
+  if (content.format === 'csv')
+    return (kind, mapping) => readCsv(content.text, kind, savedHeadersOf(mapping), openingOnly);
   const texts = [content.text, ...others.map(decode)];
-  return (kind, mapping) => tableOfRecords(texts.flatMap((text) => readJsonPage(text, kind, savedHeadersOf(mapping)).records));
+  return (kind, mapping) =>
+    tableOfRecords(texts.flatMap((text) => readJsonPage(text, kind, savedHeadersOf(mapping)).records));
 }

@@ -17,6 +17,7 @@ export interface Candidate {
 
 interface Recognition {
   sourceId: string | null;
+  isCertain: boolean;
   kind: SourceKind;
   looksPartial: boolean;
 }
@@ -34,15 +35,23 @@ function likeness(sheet: Sheet, kind: SourceKind): number {
   const statuses = readStatuses(sheet, kind, {}).filter(({ key }) => key !== '');
   const knowsStatuses = statuses.filter(({ meaning }) => meaning).length * 2 > statuses.length;
   const namesItsDate = /visit|attend|class|check|sale|pa(?:y|id)/i.test(columns.date ?? '');
-  return TELLING_FIELDS[kind].filter((field) => columns[field]).length + (knowsStatuses ? 3 : 0) + (namesItsDate ? 2 : 0);
+  return (
+    TELLING_FIELDS[kind].filter((field) => columns[field]).length +
+    (knowsStatuses ? 3 : 0) +
+    (namesItsDate ? 2 : 0)
+  );
 }
 
 function listsNoCurrentMember(sheet: Sheet): boolean {
   const { status, frozen, frozenUntil } = sheet.columns;
   const { rows } = sheet.table;
   if (rows.length === 0) return false;
-  if (status) return readStatuses(sheet, 'members', {}).every(({ meaning }) => meaning && meaning !== 'member');
-  return Boolean(frozen ?? frozenUntil) && rows.every((row) => (frozen ? flagOf(sheet.text(row, 'frozen')) : sheet.text(row, 'frozenUntil')));
+  if (status)
+    return readStatuses(sheet, 'members', {}).every(({ meaning }) => meaning && meaning !== 'member');
+  return (
+    Boolean(frozen ?? frozenUntil) &&
+    rows.every((row) => (frozen ? flagOf(sheet.text(row, 'frozen')) : sheet.text(row, 'frozenUntil')))
+  );
 }
 
 /** The share of headers that two files have in common. */
@@ -52,8 +61,14 @@ function resemblance(a: string[], b: string[]): number {
 }
 
 /** Says what kind of export a file is, and which of these sources it belongs to. */
-export async function recognizeFile({ bytes, candidates }: { bytes: Uint8Array; candidates: Candidate[] }): Promise<Recognition> {
-  const tableFor = await openExport([bytes], { openingOnly: true });
+export async function recognizeFile({
+  pages,
+  candidates,
+}: {
+  pages: Uint8Array[];
+  candidates: Candidate[];
+}): Promise<Recognition> {
+  const tableFor = await openExport(pages, { openingOnly: true });
   const sheetOf = (kind: SourceKind): Sheet => {
     const table = tableFor(kind, {});
     return new Sheet(table, chooseColumns(table, kind, {}));
@@ -70,9 +85,12 @@ export async function recognizeFile({ bytes, candidates }: { bytes: Uint8Array; 
     const alike = resemblance(headers, candidate.fileHeaders);
     const hasItsColumns = savedHeadersOf(candidate.mapping).every((header) => findHeader(headers, header));
     const fits = candidate.kind === kind ? hasItsColumns || alike > 0.6 : alike === 1;
-    return fits ? 2 + alike + (candidate.isComplete ? 0.01 : 0) : 0;
+    return fits ? 2 + alike : 0;
   };
-  const fits = candidates.map(fitOf);
-  const best = Math.max(0, ...fits) > 0 ? candidates[fits.indexOf(Math.max(...fits))] : undefined;
-  return { sourceId: best?.id ?? null, kind: best?.kind ?? kind, looksPartial };
+  const [best, second] = candidates
+    .map((candidate) => ({ ...candidate, fit: fitOf(candidate) }))
+    .filter(({ fit }) => fit > 0)
+    .sort((a, b) => b.fit - a.fit || Number(b.isComplete) - Number(a.isComplete));
+  const hasRival = second?.fit === best?.fit && second?.isComplete === best?.isComplete;
+  return { sourceId: best?.id ?? null, isCertain: !hasRival, kind: best?.kind ?? kind, looksPartial };
 }

@@ -1,5 +1,6 @@
 import { flagOf } from './cells';
 import { DAY_MS, type Moment } from './dates';
+import { ExportError } from './export-error';
 import type { RowValues } from './row-values';
 import type { Row } from './table';
 
@@ -80,10 +81,8 @@ export function readSaleRows(values: RowValues, needsIds: boolean): SaleRows {
 
     const saleId = values.sheet.id(row, 'saleId') || null;
     if (saleId) saleIds.add(saleId);
-    const sale =
-      needsIds && !saleId
-        ? values.skipped.add(row.number, 'no_sale_id')
-        : readSale(values, row, when, saleId);
+    else if (needsIds) throw new ExportError('push_needs_sale_ids', { row: row.number });
+    const sale = readSale(values, row, when, saleId);
     if (sale) rows.push(sale);
   }
   return { rows, span, saleIds: [...saleIds] };

@@ -43,10 +43,8 @@ export function readStatuses(sheet: Sheet, kind: SourceKind, mapping: Mapping): 
   const answers = new Map(
     Object.entries(mapping.statuses ?? {}).filter(([, each]) => MEANINGS_OF[kind].includes(each)),
   );
-  return sheet
-    .distinct('status')
-    .map((seen) => ({
-      ...seen,
-      meaning: answers.get(seen.key) ?? KNOWN_STATUSES[kind].get(seen.key) ?? null,
-    }));
+  return sheet.distinct('status').map((seen) => ({
+    ...seen,
+    meaning: answers.get(seen.key) ?? KNOWN_STATUSES[kind].get(seen.key) ?? null,
+  }));
 }

@@ -1,10 +1,10 @@
 import type { Problem } from '@bellwether/contract/errors';
-import { planImport } from '../plan/plan-import';
+import { planImport, planRemoval } from '../plan/plan-import';
 import { inspectPage } from '../pull/inspect-page';
 import { ExportError } from '../reader/export-error';
 import { recognizeFile } from '../reader/recognize-file';
 
-const tasks = { inspectPage, planImport, recognizeFile };
+const tasks = { inspectPage, planImport, planRemoval, recognizeFile };
 
 export type TaskName = keyof typeof tasks;
 export type TaskInput<Name extends TaskName> = Parameters<(typeof tasks)[Name]>[0];

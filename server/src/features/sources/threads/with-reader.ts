@@ -28,8 +28,13 @@ const lanesByServer = new WeakMap<Runtime, { small: Lane; large: Lane }>();
  * Lends a thread for an export of this size. Large ones take turns, which bounds memory, and never hold up
  * small ones. Open the transaction inside, so that a waiting import holds no connection.
  */
-export function withReader<Result>(runtime: Runtime, sizeBytes: number, use: (reader: Reader) => Promise<Result>): Promise<Result> {
-  const laneOf = (length: number): Lane => new Lane(Array.from({ length }, () => new Reader(runtime.ports.startReaderThread)));
+export function withReader<Result>(
+  runtime: Runtime,
+  sizeBytes: number,
+  use: (reader: Reader) => Promise<Result>,
+): Promise<Result> {
+  const laneOf = (length: number): Lane =>
+    new Lane(Array.from({ length }, () => new Reader(runtime.ports.startReaderThread)));
   const lanes = lanesByServer.get(runtime) ?? { small: laneOf(READERS_FOR_SMALL), large: laneOf(1) };
   lanesByServer.set(runtime, lanes);
   if (sizeBytes < LARGE_BYTES) return lanes.small.lend(use);

@@ -1,0 +1,33 @@
+import type { PushToken, Source } from '@bellwether/contract/sources/schemas';
+import type { Work } from '../../core/runtime';
+import { newCode } from '../../core/secret-codes';
+import { lockSourceFor } from './access';
+import { audienceOf, loadSource, toSource } from './queries';
+import { setProblem, updateSyncStatus } from './sync-status';
+
+export async function issuePushToken(work: Work, id: string): Promise<PushToken> {
+  const before = await lockSourceFor(work, id);
+  const { code, codeHash: pushTokenHash } = newCode();
+  await work.db.updateTable('sources').set({ pushTokenHash }).where('id', '=', id).execute();
+  work.record('source.token_issued', {
+    before,
+    after: { ...before, pushTokenHash },
+    audience: audienceOf(before),
+  });
+  return { token: code, url: `${work.runtime.config.publicUrl}/sources/${id}/push` };
+}
+
+export async function revokePushToken(work: Work, id: string): Promise<Source> {
+  const before = await lockSourceFor(work, id);
+  await work.db.updateTable('sources').set({ pushTokenHash: null }).where('id', '=', id).execute();
+  if (before.problemWay === 'push') {
+    await setProblem(work, id, null);
+    await updateSyncStatus(work, before);
+  }
+  work.record('source.token_revoked', {
+    before,
+    after: { ...before, pushTokenHash: null },
+    audience: audienceOf(before),
+  });
+  return toSource(await loadSource(work, id), work.actor);
+}

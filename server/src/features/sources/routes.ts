@@ -1,0 +1,57 @@
+import * as routes from '@bellwether/contract/sources/routes';
+import { bearerToken } from '../../core/http/mount-endpoints';
+import type { Endpoint } from '../../core/runtime';
+import { serve, serveWrite } from '../../core/serve';
+import { authorizeSources, loadSourceByToken, loadSourceFor } from './access';
+import { listImports, loadImportFor } from './history';
+import { importExport, previewExport } from './import-export';
+import { matchSource } from './match-source';
+import { loadHeldPush, pushExport } from './push-export';
+import { issuePushToken, revokePushToken } from './push-token';
+import { listSources, toSource } from './queries';
+import { receiveExport } from './receive-export';
+import { removeSource } from './remove-source';
+import { createSource, updateSource } from './save-source';
+import { pull, syncSource } from './sync-source';
+
+export const endpoints: Endpoint[] = [
+  serve(routes.listSources, listSources),
+  serve(routes.getSource, async (reading, { id }) =>
+    toSource(await loadSourceFor(reading, id), reading.actor),
+  ),
+  serveWrite(routes.createSource, createSource),
+  serveWrite(routes.updateSource, (work, { id, ...changes }) => updateSource(work, id, changes)),
+  serve(routes.removeSource, (reading, { id }) => removeSource(reading, id)),
+  serve(routes.listImports, (reading, { id, ...paging }) => listImports(reading, id, paging)),
+  serve(routes.getImport, (reading, { id }) => loadImportFor(reading, id)),
+
+  serve(routes.matchSource, async (reading, { locationId = null }, { request }) => {
+    authorizeSources(reading, locationId);
+    return receiveExport(request, 'upload', (file) => matchSource(reading, locationId, file));
+  }),
+  serve(routes.previewFile, async (reading, { id }, { request }) => {
+    const source = await loadSourceFor(reading, id);
+    return receiveExport(request, 'upload', (file) => previewExport(reading, source, file));
+  }),
+  serve(routes.importFile, async (reading, { id }, { request }) => {
+    const source = await loadSourceFor(reading, id);
+    return receiveExport(request, 'upload', (file) => importExport(reading, source, file));
+  }),
+
+  serve(routes.previewSync, async (reading, { id, way, ...answers }) => {
+    const source = await loadSourceFor(reading, id);
+    const deliver = way === 'pull' ? pull : loadHeldPush;
+    return previewExport(reading, source, await deliver(reading, source, answers));
+  }),
+  serve(routes.syncSource, async (reading, { id, way, ...answers }) => {
+    const source = await loadSourceFor(reading, id);
+    if (way === 'pull') return syncSource(reading, source, answers);
+    return importExport(reading, source, await loadHeldPush(reading, source, answers));
+  }),
+
+  serveWrite(routes.issuePushToken, (work, { id }) => issuePushToken(work, id)),
+  serveWrite(routes.revokePushToken, (work, { id }) => revokePushToken(work, id)),
+  serve(routes.pushToSource, async (scope, { id }, { request }) =>
+    pushExport(scope, await loadSourceByToken(scope, id, bearerToken(request)), request),
+  ),
+];
