@@ -24,7 +24,7 @@ async function spool(content: Readable, path: string): Promise<number> {
   }
   await writeFile(path, withinLimit());
   if (sizeBytes > MAX_EXPORT_BYTES)
-    throw new Refusal(413, { code: 'file_too_large', values: { limit: MAX_EXPORT_MB } });
+    throw new Refusal(413, { code: 'file_too_large', values: { megabytes: MAX_EXPORT_MB } });
   return sizeBytes;
 }
 
