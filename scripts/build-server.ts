@@ -6,7 +6,7 @@ const OUTPUT = 'server/dist';
 
 await rm(OUTPUT, { recursive: true, force: true });
 await build({
-  entryPoints: ['server/src/main.ts', 'server/src/invite-admin.ts'],
+  entryPoints: ['server/src/main.ts', 'server/src/invite-admin.ts', 'server/src/reader-thread.ts'],
   outdir: OUTPUT,
   bundle: true,
   platform: 'node',

@@ -10,6 +10,8 @@ export interface Route {
     access: Access;
     /** What a GET reads. The app fetches it again when one of these changes. */
     topics?: Topic[];
+    /** The body, whatever its type, is left for the handler to stream. */
+    takesRawBody?: boolean;
   };
   schema: {
     summary: string;

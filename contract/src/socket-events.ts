@@ -2,6 +2,7 @@ import type * as z from 'zod';
 import type { ErrorBody } from './errors';
 import type { PushPayload } from './notifications/schemas';
 import type { Access } from './permissions';
+import type { ImportProgress } from './sources/imports';
 import type { DataChange } from './topics';
 
 /** An event that the app emits, declared once like a route. */
@@ -19,5 +20,6 @@ export interface ServerEvents {
   'data:changed': DataChange;
   /** The socket's token is about to expire; the app answers with `auth:renew {token}`. */
   'auth:expiring': null;
+  'import:progress': ImportProgress;
   'push:new': PushPayload;
 }

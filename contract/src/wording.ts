@@ -5,6 +5,7 @@ import { goalsWording } from './goals/wording';
 import { locationsWording } from './locations/wording';
 import { membersWording } from './members/wording';
 import { peopleWording } from './people/wording';
+import { sourcesWording } from './sources/wording';
 import { commonWording } from './common-wording';
 
 // prettier-ignore
@@ -17,6 +18,7 @@ export const wordings = [
   locationsWording,
   membersWording,
   peopleWording,
+  sourcesWording,
 ] as const;
 
 type English = (typeof wordings)[number]['en'];

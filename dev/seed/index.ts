@@ -2,10 +2,12 @@ import type { Writing } from '@bellwether/server/core/runtime';
 import { seedGoals } from './goals';
 import { seedMembers } from './members';
 import { seedCompany, type SampleCompany } from './sample-company';
+import { seedSources } from './sources';
 
 // prettier-ignore
 const featureSeeds = [
   seedMembers,
+  seedSources,
   seedGoals,
 ];
 

@@ -1,4 +1,5 @@
 import { directoryFileStore } from '@bellwether/server/adapters/directory-file-store';
+import { httpsStudioFeed } from '@bellwether/server/adapters/https-studio-feed';
 import { socketPushGateway } from '@bellwether/server/adapters/socket-push-gateway';
 import { systemClock } from '@bellwether/server/adapters/system-clock';
 import { buildServer, type Server } from '@bellwether/server/build-server';
@@ -11,11 +12,15 @@ import { createDatabase, databaseUrl, dropDatabase, listDatabases } from '../dat
 import { seed } from '../seed';
 import { addPerson } from '../seed/add-records';
 import { LOGINS } from '../seed/logins';
+import { startReaderThread } from './reader-thread';
+import { sampleStudioFeed } from './sample-studio-feed';
 import { terminalMailer } from './terminal-mailer';
 
 const FILES_DIR = fileURLToPath(new URL('../../.data/files', import.meta.url));
 // Each checkout has a database of its own, to go with its own files.
 const DATABASE = `bellwether_dev_${hash('md5', FILES_DIR).slice(0, 8)}`;
+// So that a pull can be tried against a booking system on this machine.
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1'];
 
 interface DevOptions {
   host: string;
@@ -42,13 +47,15 @@ export async function startDevServer({ host, port, appUrl, data }: DevOptions): 
       mailFrom: 'bellwether@example.com',
       filesDir: FILES_DIR,
       trustProxy: false,
-      sourceAllowedHosts: [],
+      sourceAllowedHosts: LOOPBACK_HOSTS,
     },
     ports: {
       clock: systemClock,
       files: await directoryFileStore(FILES_DIR),
       mailer: terminalMailer,
       push: socketPushGateway,
+      startReaderThread,
+      studioFeed: sampleStudioFeed(systemClock, httpsStudioFeed(LOOPBACK_HOSTS)),
     },
   });
 

@@ -1,5 +1,7 @@
+import { Worker } from 'node:worker_threads';
 import { systemClock } from './adapters/system-clock';
 import { directoryFileStore } from './adapters/directory-file-store';
+import { httpsStudioFeed } from './adapters/https-studio-feed';
 import { smtpMailer } from './adapters/smtp-mailer';
 import { socketPushGateway } from './adapters/socket-push-gateway';
 import { buildServer } from './build-server';
@@ -16,6 +18,8 @@ await runProgram(async () => {
       files: await directoryFileStore(config.filesDir),
       mailer: smtpMailer(config.smtpUrl, config.mailFrom),
       push: socketPushGateway,
+      startReaderThread: (options) => new Worker(new URL('./reader-thread.js', import.meta.url), options),
+      studioFeed: httpsStudioFeed(config.sourceAllowedHosts),
     },
   });
   await server.jobs.start();

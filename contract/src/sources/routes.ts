@@ -152,7 +152,7 @@ export const revokePushToken = {
 export const pushToSource = {
   method: 'POST',
   url: '/sources/:id/push',
-  config: { access: 'public' },
+  config: { access: 'public', takesRawBody: true },
   schema: {
     summary: "Import the body, or a multipart file. The bearer token is the source's own.",
     params: ById,

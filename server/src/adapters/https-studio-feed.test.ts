@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
-import { startBookingSystem } from '../../test/booking-system';
-import { createHttpsStudioFeed } from './https-studio-feed';
+import { startBookingSystem } from '../../test/support/booking-system';
+import { httpsStudioFeed } from './https-studio-feed';
 
 async function serve(answer = (_, response) => response.end('ok')) {
   const system = await startBookingSystem(answer);
@@ -10,7 +10,7 @@ async function serve(answer = (_, response) => response.end('ok')) {
 }
 
 function fetchPage(url, allowed, signal = AbortSignal.timeout(10_000)) {
-  const feed = createHttpsStudioFeed(allowed.map(({ host }) => host));
+  const feed = httpsStudioFeed(allowed.map(({ host }) => host));
   return feed.fetchPage({ url, headers: { 'Api-Key': 'secret' }, maxBytes: 1000, signal });
 }
 

@@ -36,7 +36,7 @@ function pageOf({ data, headers }: AxiosResponse<Buffer>, url: URL): FeedPage {
 }
 
 /** `allowedHosts` may be private or plain HTTP. Each is a host name, with or without a port. */
-export function createHttpsStudioFeed(allowedHosts: readonly string[]): StudioFeed {
+export function httpsStudioFeed(allowedHosts: readonly string[]): StudioFeed {
   const publicOnly = new RequestFilteringHttpsAgent({ keepAlive: true });
 
   function get(url: URL, request: FeedRequest): Promise<AxiosResponse<Buffer>> {

@@ -75,6 +75,8 @@ export interface JobOptions {
   /** Jobs in one queue run one at a time. */
   queue?: string;
   maxAttempts?: number;
+  /** Lower goes first; 0 unless given. */
+  priority?: number;
 }
 
 export interface Endpoint {

@@ -10,8 +10,8 @@ interface QueuedJob extends JobOptions {
 
 async function addJobs(db: Db, jobs: QueuedJob[]): Promise<void> {
   await sql`
-    select graphile_worker.add_job(name, payload, queue_name => queue, job_key => key, max_attempts => "maxAttempts") is null
-    from json_to_recordset(${JSON.stringify(jobs)}) as job(name text, payload json, queue text, key text, "maxAttempts" integer)
+    select graphile_worker.add_job(name, payload, queue_name => queue, job_key => key, max_attempts => "maxAttempts", priority => priority) is null
+    from json_to_recordset(${JSON.stringify(jobs)}) as job(name text, payload json, queue text, key text, "maxAttempts" integer, priority integer)
   `.execute(db);
 }
 

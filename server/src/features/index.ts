@@ -7,6 +7,7 @@ import { locations } from './locations';
 import { members } from './members';
 import { notifications } from './notifications';
 import { people } from './people';
+import { sources } from './sources';
 import { system } from './system';
 
 // prettier-ignore
@@ -19,5 +20,6 @@ export const features: Feature[] = [
   members,
   notifications,
   people,
+  sources,
   system,
 ];

@@ -2,6 +2,8 @@ import type { Clock } from './clock';
 import type { FileStore } from './file-store';
 import type { Mailer } from './mailer';
 import type { OpenPushGateway } from './push-gateway';
+import type { StartReaderThread } from './reader-thread';
+import type { StudioFeed } from './studio-feed';
 
 /** What the server talks to. An entry point hands these in. */
 export interface Ports {
@@ -9,4 +11,6 @@ export interface Ports {
   files: FileStore;
   mailer: Mailer;
   push: OpenPushGateway;
+  startReaderThread: StartReaderThread;
+  studioFeed: StudioFeed;
 }

@@ -5,7 +5,10 @@ import { join } from 'node:path';
 import { createDatabase, dropDatabase, throwawayName } from '../../../dev/database/local-postgres';
 import { addLocation, addPerson } from '../../../dev/seed/add-records';
 import { PASSWORD } from '../../../dev/seed/logins';
+import { startReaderThread } from '../../../dev/server/reader-thread';
+import { sampleStudioFeed } from '../../../dev/server/sample-studio-feed';
 import { directoryFileStore } from '../../src/adapters/directory-file-store';
+import { httpsStudioFeed } from '../../src/adapters/https-studio-feed';
 import { socketPushGateway } from '../../src/adapters/socket-push-gateway';
 import { buildServer } from '../../src/build-server';
 import { readConfig } from '../../src/config';
@@ -56,6 +59,8 @@ export async function startTestServer({ now = '2027-01-21T15:00:00Z', ports, set
       files: await directoryFileStore(filesDir),
       mailer: { send: async (mail) => void mailbox.push(mail) },
       push: socketPushGateway,
+      startReaderThread,
+      studioFeed: sampleStudioFeed(clock, httpsStudioFeed(config.sourceAllowedHosts)),
       ...ports,
     },
   });

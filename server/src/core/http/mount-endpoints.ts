@@ -1,5 +1,5 @@
 import type { Access } from '@bellwether/contract/permissions';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
 import { authenticate } from '../access/authenticate';
 import type { Runtime, Scope } from '../runtime';
 import { admit, openScope } from '../scope';
@@ -15,12 +15,21 @@ async function scopeFor(runtime: Runtime, access: Access, request: FastifyReques
   return admit(scope, actor, access);
 }
 
+function mountWithRawBody(http: FastifyInstance, options: RouteOptions): void {
+  void http.register(async (own) => {
+    own.removeContentTypeParser(['application/json', 'text/plain']);
+    own.addContentTypeParser('*', (_request, _body, done) => done(null));
+    own.route(options);
+  });
+}
+
 export function mountEndpoints(http: FastifyInstance, runtime: Runtime): void {
   http.decorateRequest('scope');
   for (const { route, handle } of runtime.features.flatMap((feature) => feature.endpoints)) {
     const { access } = route.config;
-    http.route({
-      ...route,
+    const options: RouteOptions = {
+      method: route.method,
+      url: route.url,
       schema: {
         ...route.schema,
         description: `Access: ${access}`,
@@ -32,7 +41,9 @@ export function mountEndpoints(http: FastifyInstance, runtime: Runtime): void {
         request.setDecorator('scope', await scopeFor(runtime, access, request));
       },
       handler: (request, reply) => handle(request.getDecorator<Scope>('scope'), request, reply),
-    });
+    };
+    if (route.config.takesRawBody) mountWithRawBody(http, options);
+    else http.route(options);
   }
   http.get('/openapi.json', { schema: { hide: true } }, async () => http.swagger());
 }

@@ -2,6 +2,7 @@ import type { Feature } from '../../core/runtime';
 import { authorizeMemberFiles } from './access';
 import { endpoints } from './routes';
 
+export { countByStatus } from './queries';
 export { settleMembers } from './settle-members';
 
 export const members: Feature = {

@@ -3,11 +3,12 @@ import type { Member, MemberCounts, MemberStatus } from '@bellwether/contract/me
 import type { Page } from '@bellwether/contract/primitives';
 import type { Parsed } from '@bellwether/contract/route';
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
+import { anyOf } from '../../core/database/expressions';
 import type { DB } from '../../core/database/generated-types';
 import type { Db } from '../../core/database/open-database';
 import { fetchPage } from '../../core/database/paging';
 import { notFound } from '../../core/refusal';
-import type { Reading } from '../../core/runtime';
+import type { Reading, Scope } from '../../core/runtime';
 import { loadLocation } from '../locations';
 
 /** In figures, a recovered member counts as active, or as frozen while the source says so. */
@@ -76,4 +77,23 @@ export async function countMembers(reading: Reading, locationId: string): Promis
     .where('status', 'in', ['lapsed', 'frozen'])
     .executeTakeFirstOrThrow();
   return { ...counts, hasVisitData, hasMembers: membersAsOf !== null };
+}
+
+type StatusCounts = Record<Exclude<MemberStatus, 'recovered'>, number>;
+
+/** The members of these locations together, as the figures count them. */
+export async function countByStatus({ db }: Scope, locationIds: string[]): Promise<StatusCounts> {
+  const rows = await db
+    .selectFrom('members')
+    .select(({ fn }) => [countedAs.as('counted'), fn.countAll<number>().as('count')])
+    .where('locationId', '=', anyOf(locationIds))
+    .groupBy('counted')
+    .execute();
+  return {
+    active: 0,
+    lapsed: 0,
+    frozen: 0,
+    cancelled: 0,
+    ...Object.fromEntries(rows.map(({ counted, count }) => [counted, count])),
+  };
 }

@@ -25,7 +25,7 @@ const syncLocation: Job<{ locationId: string | null }> = {
   },
 };
 
-const syncStudios: Job = {
+export const syncStudios: Job = {
   name: 'sync-studios',
   cron: '*/15 * * * *',
   run: (scope) =>

@@ -6,28 +6,26 @@ import { audienceOf, loadSource, toSource } from './queries';
 import { setProblem, updateSyncStatus } from './sync-status';
 
 export async function issuePushToken(work: Work, id: string): Promise<PushToken> {
-  const before = await lockSourceFor(work, id);
+  const source = await lockSourceFor(work, id);
   const { code, codeHash: pushTokenHash } = newCode();
   await work.db.updateTable('sources').set({ pushTokenHash }).where('id', '=', id).execute();
   work.record('source.token_issued', {
-    before,
-    after: { ...before, pushTokenHash },
-    audience: audienceOf(before),
+    after: { id, locationId: source.locationId, name: source.name },
+    audience: audienceOf(source),
   });
   return { token: code, url: `${work.runtime.config.publicUrl}/sources/${id}/push` };
 }
 
 export async function revokePushToken(work: Work, id: string): Promise<Source> {
-  const before = await lockSourceFor(work, id);
+  const source = await lockSourceFor(work, id);
   await work.db.updateTable('sources').set({ pushTokenHash: null }).where('id', '=', id).execute();
-  if (before.problemWay === 'push') {
+  if (source.problemWay === 'push') {
     await setProblem(work, id, null);
-    await updateSyncStatus(work, before);
+    await updateSyncStatus(work, source);
   }
   work.record('source.token_revoked', {
-    before,
-    after: { ...before, pushTokenHash: null },
-    audience: audienceOf(before),
+    after: { id, locationId: source.locationId, name: source.name },
+    audience: audienceOf(source),
   });
   return toSource(await loadSource(work, id), work.actor);
 }

@@ -47,7 +47,7 @@ export async function receiveExport<Result>(
   try {
     const { stored: sizeBytes, fields } =
       way === 'push' && !request.isMultipart()
-        ? { stored: await spool(request.raw, path), fields: {} }
+        ? { stored: await spool(request.raw, path), fields: { answers: {} } }
         : await receiveUpload(request, MAX_EXPORT_BYTES, (content) => spool(content, path));
     // Only a person answers, so a push token can neither change the mapping nor confirm a warning.
     const answers = way === 'push' ? {} : parseAnswers(fields.answers);

@@ -22,7 +22,8 @@ class Lane {
   }
 }
 
-const lanesByServer = new WeakMap<Runtime, { small: Lane; large: Lane }>();
+// Shared by the whole process, whose memory they bound.
+let lanes: { small: Lane; large: Lane } | undefined;
 
 /**
  * Lends a thread for an export of this size. Large ones take turns, which bounds memory, and never hold up
@@ -35,8 +36,7 @@ export function withReader<Result>(
 ): Promise<Result> {
   const laneOf = (length: number): Lane =>
     new Lane(Array.from({ length }, () => new Reader(runtime.ports.startReaderThread)));
-  const lanes = lanesByServer.get(runtime) ?? { small: laneOf(READERS_FOR_SMALL), large: laneOf(1) };
-  lanesByServer.set(runtime, lanes);
+  lanes ??= { small: laneOf(READERS_FOR_SMALL), large: laneOf(1) };
   if (sizeBytes < LARGE_BYTES) return lanes.small.lend(use);
   return lanes.large.lend((reader) => use(reader).finally(() => reader.end()));
 }
