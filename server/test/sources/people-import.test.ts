@@ -2,8 +2,8 @@ import { logContact } from '@bellwether/contract/members/routes';
 import * as routes from '@bellwether/contract/sources/routes';
 import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
-import { test } from '../../../test/support/fixtures';
-import { addSource, membersAt, namesByStatus, sample } from '../../../test/support/sources';
+import { test } from '../support/fixtures';
+import { addSource, membersAt, namesByStatus, sample } from '../support/sources';
 
 const REPORT = sample('members-report.csv');
 const listOf = (count) =>

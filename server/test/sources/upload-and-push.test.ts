@@ -1,9 +1,9 @@
 import { getDashboard } from '@bellwether/contract/dashboard/routes';
 import * as routes from '@bellwether/contract/sources/routes';
 import { describe, expect } from 'vitest';
-import { createClient } from '../../../test/support/client';
-import { test } from '../../../test/support/fixtures';
-import { addSource, formOf, membersAt, salesOf, sample } from '../../../test/support/sources';
+import { createClient } from '../support/client';
+import { test } from '../support/fixtures';
+import { addSource, formOf, membersAt, salesOf, sample } from '../support/sources';
 
 const OVERSIZE = 'x'.repeat(25 * 1024 * 1024 + 1);
 const JSON_TYPE = { 'content-type': 'application/json' };

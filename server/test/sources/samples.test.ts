@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { test } from '../../../test/support/fixtures';
-import { addSource, membersAt, namesByStatus, salesOf, sample } from '../../../test/support/sources';
+import { test } from '../support/fixtures';
+import { addSource, membersAt, namesByStatus, salesOf, sample } from '../support/sources';
 
 // Each result is stated in test/samples/README.md. The JSON pages are in pull.test.ts.
 

@@ -1,7 +1,7 @@
 import * as routes from '@bellwether/contract/sources/routes';
 import { expect } from 'vitest';
-import { test } from '../../../test/support/fixtures';
-import { addSource, salesOf } from '../../../test/support/sources';
+import { test } from '../support/fixtures';
+import { addSource, salesOf } from '../support/sources';
 
 const salesFile = (...rows) => `Date,Amount,Status\n${rows.join('\n')}`;
 

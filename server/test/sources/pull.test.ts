@@ -2,12 +2,12 @@ import { getDashboard } from '@bellwether/contract/dashboard/routes';
 import { updateLocation } from '@bellwether/contract/locations/routes';
 import * as routes from '@bellwether/contract/sources/routes';
 import { expect, onTestFinished, test } from 'vitest';
-import { seed } from '../../../../dev/seed';
-import { startBookingSystem } from '../../../test/support/booking-system';
-import { startCompany } from '../../../test/support/company';
-import { addSource, membersAt, sample } from '../../../test/support/sources';
-import { startTestServer } from '../../../test/support/test-server';
-import { syncStudios } from './jobs';
+import { seed } from '../../../dev/seed';
+import { startBookingSystem } from '../support/booking-system';
+import { startCompany } from '../support/company';
+import { addSource, membersAt, sample } from '../support/sources';
+import { startTestServer } from '../support/test-server';
+import { syncStudios } from '../../src/features/sources/jobs';
 
 const MINUTE = 60_000;
 const SECRET = [{ name: 'Api-Key', value: 'sesame' }];
