@@ -44,11 +44,12 @@ export function Account({ userId }: { userId: string }): ReactElement {
   const [persistence] = useState(() => persistenceFor(userId));
 
   useEffect(() => {
-    const { realtime } = services;
+    const { realtime, push } = services;
     const running = [
       trackConnection(realtime),
       followChanges(realtime, queryClient),
       runOutbox(userId, { ...services, queryClient }),
+      push.register(userId),
       realtime.connect(),
     ];
     return () => {

@@ -1,12 +1,13 @@
 import { can } from '@bellwether/contract/permissions';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/hooks/use-me';
 import { useAllowedScreens } from '@/hooks/use-screens';
 import { color, ink } from '@/src/theme';
 import { linking } from './linking';
+import { PushOpener } from './push-opener';
 import { ScreenFrame } from './screen-frame';
 import { screens } from './screens';
 import { TabBar } from './tab-bar';
@@ -28,6 +29,7 @@ const theme: Theme = {
 export function Navigation(): ReactElement {
   const { t } = useTranslation();
   const allowed = useAllowedScreens();
+  const [isReady, setIsReady] = useState(false);
   // Staff keep every screen's address, so that one they may not open says so. Once a newcomer is let in,
   // their own screens go, and the navigator falls back to the first tab.
   const reachable = can(useMe(), 'staff') ? screens.filter(({ access }) => access !== 'newcomer') : allowed;
@@ -36,6 +38,7 @@ export function Navigation(): ReactElement {
     <NavigationContainer
       theme={theme}
       linking={linking}
+      onReady={() => setIsReady(true)}
       documentTitle={{
         formatter: (options) => [options?.title, t('common.app_name')].filter(Boolean).join(' · '),
       }}
@@ -52,6 +55,7 @@ export function Navigation(): ReactElement {
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>
+      {isReady && <PushOpener />}
     </NavigationContainer>
   );
 }

@@ -7,6 +7,7 @@ import { NoAccess, Skeleton } from '@/components/ui/loaded';
 import { Stack } from '@/components/ui/stack';
 import { OnScreenContext } from '@/hooks/use-is-on-screen';
 import { useIsWide } from '@/hooks/use-is-wide';
+import { useLinkedLocation } from '@/hooks/use-linked-location';
 import { useNavigation, useSelection } from '@/hooks/use-navigation';
 import { useAllowedScreens, type NamedScreen } from '@/hooks/use-screens';
 
@@ -30,6 +31,7 @@ export function ScreenFrame({ screen }: { screen: NamedScreen }): ReactElement {
   const isFocused = useIsFocused();
   const isAllowed = useAllowedScreens().includes(screen);
   const goBack = useBack(screen);
+  useLinkedLocation();
   const Content = screen.component;
   return (
     <OnScreenContext value={isFocused}>

@@ -1,28 +1,45 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import type { IconName } from '@/src/navigation';
 import { color, corner, shadow, size, space, type Tone } from '@/src/theme';
 import { Icon } from './icon';
 import { Inline, Stack } from './stack';
+import { Tappable } from './tappable';
 import { Text } from './text';
 
-function Message({ icon, tone, text }: { icon: IconName; tone: Tone; text?: string }): ReactElement {
+function Message({
+  icon,
+  tone,
+  toast,
+}: {
+  icon: IconName;
+  tone: Tone;
+  toast: ToastConfigParams<unknown>;
+}): ReactNode {
+  function handlePress(): void {
+    toast.hide();
+    toast.onPress();
+  }
   return (
-    <Inline role="alert" style={styles.toast}>
-      <Icon name={icon} tone={tone} size={22} />
-      <Stack grow>
-        <Text variant="control">{text}</Text>
-      </Stack>
-    </Inline>
+    toast.isVisible && (
+      <Tappable role="alert" onPress={handlePress} style={styles.toast}>
+        <Inline>
+          <Icon name={icon} tone={tone} size={22} />
+          <Stack grow>
+            <Text variant="control">{toast.text1}</Text>
+          </Stack>
+        </Inline>
+      </Tappable>
+    )
   );
 }
 
 const config: ToastConfig = {
-  success: ({ text1, isVisible }) =>
-    isVisible && <Message icon="checkmark-circle" tone="good" text={text1} />,
-  error: ({ text1, isVisible }) => isVisible && <Message icon="alert-circle" tone="bad" text={text1} />,
+  success: (toast) => <Message icon="checkmark-circle" tone="good" toast={toast} />,
+  error: (toast) => <Message icon="alert-circle" tone="bad" toast={toast} />,
+  info: (toast) => <Message icon="notifications" tone="accent" toast={toast} />,
 };
 
 /** Where toasts appear. A modal covers the app's, so each sheet has one of its own. */

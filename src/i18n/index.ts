@@ -1,6 +1,8 @@
 import type { Problem } from '@bellwether/contract/errors';
 import { Language, languageFor } from '@bellwether/contract/language';
+import type { PushPayload } from '@bellwether/contract/notifications/schemas';
 import { wordings, type WordingValues } from '@bellwether/contract/wording';
+import { addWordingFormats } from '@bellwether/contract/wording-formats';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -29,6 +31,7 @@ void i18n.use(initReactI18next).init({
   resources: { en: { translation: { ...en } }, es: { translation: { ...es } satisfies typeof en } },
   interpolation: { escapeValue: false },
 });
+addWordingFormats(i18n);
 for (const language of Language.options) {
   for (const wording of wordings) i18n.addResourceBundle(language, 'contract', wording[language], true);
 }
@@ -36,6 +39,13 @@ for (const language of Language.options) {
 /** The wording that the app shares with the server, for a key such as `audit.goal.created`. */
 export function sharedWording(key: string, values?: WordingValues): string {
   return i18n.t(key, { ...values, ns: 'contract' });
+}
+
+export function describePush({ type, values }: PushPayload): { title: string; body: string } {
+  return {
+    title: sharedWording(`notifications.${type}.title`, values),
+    body: sharedWording(`notifications.${type}.body`, values),
+  };
 }
 
 export function describeProblem({ code, values }: Problem): string {

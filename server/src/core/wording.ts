@@ -1,9 +1,11 @@
 import { Language } from '@bellwether/contract/language';
 import { wordings, type ErrorCode, type WordingValues } from '@bellwether/contract/wording';
+import { addWordingFormats } from '@bellwether/contract/wording-formats';
 import { createInstance } from 'i18next';
 
 const i18n = createInstance();
 void i18n.init({ resources: {}, fallbackLng: 'en', interpolation: { escapeValue: false } });
+addWordingFormats(i18n);
 for (const language of Language.options) {
   for (const wording of wordings) i18n.addResourceBundle(language, 'translation', wording[language], true);
 }
