@@ -1,5 +1,6 @@
 import { locationsScreens } from '@/app/locations/screens';
 import { moreScreens } from '@/app/more/screens';
+import { sourcesScreens } from '@/app/sources/screens';
 import type { NamedScreen } from '@/hooks/use-screens';
 import type { ScreenName } from '@/src/navigation';
 
@@ -7,6 +8,7 @@ import type { ScreenName } from '@/src/navigation';
 const features = [
   locationsScreens,
   moreScreens,
+  sourcesScreens,
 ];
 
 /** Every screen, with the tabs first and in their order. */

@@ -26,10 +26,7 @@ export type Warning = z.infer<typeof Warning>;
 export const Answers = z.object({
   /** Takes the place of the saved mapping, and is saved if the import succeeds. */
   mapping: Mapping.optional(),
-  confirmed: z
-    .array(z.enum(Warning.options.map(({ shape }) => shape.type.value)))
-    .max(20)
-    .optional(),
+  confirmed: z.array(z.enum(Warning.options.map(({ shape }) => shape.type.value))).optional(),
 });
 export type Answers = z.infer<typeof Answers>;
 

@@ -76,7 +76,7 @@ export const Question = z.discriminatedUnion('type', [
   z.object({ type: z.literal('date_order'), column: z.string(), value: z.string() }),
   z.object({ type: z.literal('decimal_mark'), field: Field, column: z.string(), value: z.string() }),
   z.object({ type: z.literal('status'), key: z.string(), value: z.string() }),
-  z.object({ type: z.literal('studio'), column: z.string(), value: z.string() }),
+  z.object({ type: z.literal('studio'), column: z.string(), key: z.string(), value: z.string() }),
 ]);
 export type Question = z.infer<typeof Question>;
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { ById, Done, Id, pageOf, PageQuery, Search } from '../primitives';
+import { ById, Done, Flag, Id, pageOf, PageQuery, Search } from '../primitives';
 import type { Route } from '../route';
 import { Answers, Import, ImportSummary, Preview } from './imports';
 import { FeedWay, NewSource, PushToken, Source, SourceChanges, SourceMatch } from './schemas';
@@ -56,6 +56,7 @@ export const removeSource = {
   schema: {
     summary: 'Remove a source with its sales, and cancel the members that only it knew',
     params: ById,
+    querystring: z.object({ onlyIfUnused: Flag.default(false) }),
     response: { 200: Done },
   },
 } satisfies Route;

@@ -23,11 +23,24 @@ export const FIELDS_OF: Record<SourceKind, readonly Field[]> = {
   sales: ['date', 'saleId', 'amount', 'refunded', 'status', 'studio'],
 };
 
+export const DATE_FIELDS: readonly Field[] = ['date', 'lastVisit', 'joinedOn', 'frozenUntil'];
+export const AMOUNT_FIELDS: readonly Field[] = ['amount', 'refunded', 'dues'];
+
 export const MEANINGS_OF: Record<SourceKind, readonly StatusMeaning[]> = {
   members: ['member', 'frozen', 'lapsed', 'cancelled', 'ignored'],
   visits: ['counts', 'ignored'],
   sales: ['counts', 'ignored'],
 };
+
+export function amendMapping(mapping: Mapping, change: Mapping): Mapping {
+  return {
+    columns: { ...mapping.columns, ...change.columns },
+    dateOrder: change.dateOrder ?? mapping.dateOrder,
+    decimalMarks: { ...mapping.decimalMarks, ...change.decimalMarks },
+    statuses: { ...mapping.statuses, ...change.statuses },
+    studios: { ...mapping.studios, ...change.studios },
+  };
+}
 
 /** A question or warning in the form that errors travel in, so that its wording stands once. */
 export function problemOfAsking({ type, ...values }: Question | Warning): Problem {

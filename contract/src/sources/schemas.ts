@@ -33,6 +33,8 @@ export const PullUrl = text(2000)
   .min(1)
   .refine((url) => /^https?:\/\/[^\s/?#{]+(?:[/?#]\S*)?$/i.test(url), refusedAs('pull_url_invalid'));
 
+export const MAX_SECRET_HEADERS = 10;
+
 export const SecretHeader = z.object({
   name: text(100)
     .min(1)
@@ -46,7 +48,7 @@ export type SecretHeader = z.infer<typeof SecretHeader>;
 
 export const PullSettings = z.object({
   url: PullUrl,
-  headers: z.array(SecretHeader).max(10),
+  headers: z.array(SecretHeader).max(MAX_SECRET_HEADERS),
   paging: Paging,
 });
 export type PullSettings = z.infer<typeof PullSettings>;

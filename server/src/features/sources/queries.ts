@@ -56,7 +56,18 @@ export async function listSources(
   { locationId, search, ...paging }: Parsed<typeof routes.listSources>,
 ): Promise<Page<Source>> {
   let query = selectSources(db);
-  if (search) query = query.where(matchesSearch('name', search));
+  if (search)
+    query = query.where(({ or, exists, selectFrom }) =>
+      or([
+        matchesSearch('name', search),
+        exists(
+          selectFrom('locations')
+            .select('locations.id')
+            .whereRef('locations.id', '=', 'locationId')
+            .where(matchesSearch('locations.name', search)),
+        ),
+      ]),
+    );
   if (locationId)
     query = query.where((row) => row('locationId', '=', locationId).or('locationId', 'is', null));
   if (!actor.isAdmin) {

@@ -23,12 +23,13 @@ async function withdrawFigures(work: Work, source: StoredSource, reader: Reader)
 }
 
 /** Takes back what the source said. Members, their visits and their history stay. */
-export async function removeSource(reading: Reading, id: string): Promise<Done> {
+export async function removeSource(reading: Reading, id: string, onlyIfUnused: boolean): Promise<Done> {
   const found = await loadSourceFor(reading, id);
   return withReader(reading.runtime, 0, (reader) =>
     transact(reading, async (work) => {
       const { db, now } = work;
       const source = await lockSource(work, found);
+      if (onlyIfUnused && source.lastImportAt) return DONE;
       await db
         .updateTable('sources')
         .set({ removedAt: now, url: null, secretHeaders: null, pushTokenHash: null })

@@ -21,7 +21,7 @@ export const endpoints: Endpoint[] = [
   ),
   serveWrite(routes.createSource, createSource),
   serveWrite(routes.updateSource, (work, { id, ...changes }) => updateSource(work, id, changes)),
-  serve(routes.removeSource, (reading, { id }) => removeSource(reading, id)),
+  serve(routes.removeSource, (reading, { id, onlyIfUnused }) => removeSource(reading, id, onlyIfUnused)),
   serve(routes.listImports, (reading, { id, ...paging }) => listImports(reading, id, paging)),
   serve(routes.getImport, (reading, { id }) => loadImportFor(reading, id)),
 

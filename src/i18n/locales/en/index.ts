@@ -4,3 +4,4 @@ export { default as files } from './files.json';
 export { default as locations } from './locations.json';
 export { default as notifications } from './notifications.json';
 export { default as shell } from './shell.json';
+export { default as sources } from './sources.json';

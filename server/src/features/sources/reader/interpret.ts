@@ -6,6 +6,7 @@ import type {
   SourceKind,
 } from '@bellwether/contract/sources/mapping';
 import type { Way } from '@bellwether/contract/sources/imports';
+import { amendMapping } from '@bellwether/contract/sources/rules';
 import { textOf } from './cells';
 import { askAboutColumns, chooseColumns } from './choose-columns';
 import { decideNotation } from './notation';
@@ -46,10 +47,11 @@ function askAboutStudios(
     const isNeeded = studios.length > 1 && kind !== 'visits' && sheet.table.rows.length > 0;
     return isNeeded ? [{ type: 'studio_column', field: 'studio' }] : [];
   }
-  if (!seen[0] || seen.some(({ locationId }) => locationId)) return [];
+  const named = seen.find(({ key }) => key) ?? seen[0];
+  if (!named || seen.some(({ locationId }) => locationId)) return [];
   // A feed's batch may hold only a sister studio's rows. An upload that does is the wrong file.
   const isExpected = way !== 'upload' && seen.every(({ key }) => mapping.studios?.[key] === null);
-  return isExpected ? [] : [{ type: 'studio', column, value: seen[0].value }];
+  return isExpected ? [] : [{ type: 'studio', column, key: named.key, value: named.value }];
 }
 
 export function interpret(table: Table, options: ReadingOptions): Interpretation {
@@ -65,7 +67,7 @@ export function interpret(table: Table, options: ReadingOptions): Interpretation
   const unknownStatuses = statuses.filter(({ meaning }) => !meaning).slice(0, MAX_STATUS_QUESTIONS);
   return {
     sheet,
-    mapping: { ...mapping, ...notation, columns: { ...mapping.columns, ...columns } },
+    mapping: amendMapping(mapping, { ...notation, columns }),
     statuses,
     studios,
     misaligned: table.rows.filter(isMisaligned),

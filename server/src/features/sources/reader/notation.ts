@@ -1,12 +1,10 @@
 import type { DateOrder, Field, Mapping, Question } from '@bellwether/contract/sources/mapping';
+import { AMOUNT_FIELDS, DATE_FIELDS } from '@bellwether/contract/sources/rules';
 import { decimalMarkOf } from './amounts';
 import { type Cell, textOf } from './cells';
 import { dateOrderOf } from './dates';
 import type { Sheet } from './sheet';
 import type { Table } from './table';
-
-const DATE_FIELDS: Field[] = ['date', 'lastVisit', 'joinedOn', 'frozenUntil'];
-const AMOUNT_FIELDS: Field[] = ['amount', 'refunded', 'dues'];
 
 type Notation = Pick<Mapping, 'dateOrder' | 'decimalMarks'>;
 
