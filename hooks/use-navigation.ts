@@ -18,18 +18,25 @@ export function useParams<Name extends ScreenName>(): Partial<NonNullable<Screen
 interface Selection {
   selectedId: string | undefined;
   select: (id: string) => void;
+  /** Leaves the list showing, as after the record is removed. */
+  deselect: () => void;
 }
 
 /** Which record a list has open: beside the list on a tablet, and as the `detail` screen on a phone. */
 export function useSelection(detail: ScreenName): Selection {
   const navigation = useUntypedNavigation() as unknown as BottomTabNavigationProp<
-    Record<string, { id: string }>
+    Record<string, { id?: string }>
   >;
   const { id } = useParams() as { id?: string };
+  const { name } = useRoute();
   const isWide = useIsWide();
   return {
     selectedId: id,
     select: (chosen) =>
       isWide ? navigation.setParams({ id: chosen }) : navigation.navigate(detail, { id: chosen }),
+    deselect: () =>
+      name === detail && navigation.canGoBack()
+        ? navigation.goBack()
+        : navigation.setParams({ id: undefined }),
   };
 }

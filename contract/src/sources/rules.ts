@@ -1,6 +1,6 @@
 import type { Problem } from '../errors';
 import type { ImportResult, Warning } from './imports';
-import type { Field, Question, SkipReason, SourceKind, StatusMeaning } from './mapping';
+import type { Field, Mapping, Question, SkipReason, SourceKind, StatusMeaning } from './mapping';
 
 export const MAX_EXPORT_MB = 25;
 export const MAX_EXPORT_BYTES = MAX_EXPORT_MB * 1024 * 1024;
