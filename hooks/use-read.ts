@@ -4,6 +4,7 @@ import {
   hashKey,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type InfiniteData,
   type QueryKey,
   type QueryMeta,
@@ -15,6 +16,7 @@ import { useServices } from './use-services';
 
 interface ReadOptions {
   enabled?: boolean;
+  refetchInterval?: number;
 }
 
 type ItemOf<R extends Route> = Output<R> extends Page<infer Item> ? Item : never;
@@ -75,4 +77,19 @@ export function usePages<R extends Route>(
     placeholderData: (shown, query) =>
       query && apartFromSearch(query.queryKey) === apartFromSearch(queryKey) ? shown : undefined,
   });
+}
+
+/** One record by id, starting from its row in a cached list, so that it opens at once and offline too. */
+export function useListedRecord<R extends Route>(
+  route: R,
+  list: Route,
+  id: string,
+): UseQueryResult<Output<R>> {
+  const client = useQueryClient();
+  const findRow = (): unknown =>
+    client
+      .getQueriesData<InfiniteData<Page<{ id: string }>>>({ queryKey: [list.url, {}, 'pages'] })
+      .flatMap(([, cached]) => (cached ? allItems(cached) : []))
+      .find((row) => row.id === id);
+  return useRead(route, { id } as Input<R>, { initialData: findRow, initialDataUpdatedAt: 0 } as ReadOptions);
 }

@@ -16,6 +16,7 @@
       }
       body {
         overflow: hidden;
+        font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif;
       }
       #root {
         display: flex;

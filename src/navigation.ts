@@ -17,8 +17,8 @@ export interface ScreenEntry {
   path: string;
   title: ParseKeys;
   component: ComponentType;
-  /** Checked at the current location. `newcomer` is for people with no membership alone. */
-  access: Access | 'newcomer';
+  /** Checked at the current location; of several, any will do. `newcomer` is for people with no membership alone. */
+  access: Access | Access[] | 'newcomer';
   /** It isn't about the current location, so access at any will do. */
   spansLocations?: boolean;
   /** Where Back leads when there is no history, and so which tab stays lit. A tab has none. */

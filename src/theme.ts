@@ -60,6 +60,8 @@ export const typeScale = {
   card: { fontSize: 18, fontWeight: '700' },
   row: { fontSize: 16, fontWeight: '700' },
   body: { fontSize: 16, lineHeight: 22 },
+  /** Beside a large figure, on the same line. */
+  aside: { fontSize: 16, fontWeight: '400' },
   control: { fontSize: 14, fontWeight: '600' },
   label: { fontSize: 13, fontWeight: '600' },
   detail: { fontSize: 13, lineHeight: 18 },

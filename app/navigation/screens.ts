@@ -1,3 +1,5 @@
+import { dashboardScreens } from '@/app/dashboard/screens';
+import { membersScreens } from '@/app/members/screens';
 import { locationsScreens } from '@/app/locations/screens';
 import { moreScreens } from '@/app/more/screens';
 import { sourcesScreens } from '@/app/sources/screens';
@@ -6,7 +8,9 @@ import type { ScreenName } from '@/src/navigation';
 
 // prettier-ignore
 const features = [
+  dashboardScreens,
   locationsScreens,
+  membersScreens,
   moreScreens,
   sourcesScreens,
 ];

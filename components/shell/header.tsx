@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LocationSwitcher } from '@/components/locations/location-switcher';
+import { RefusedLogsBanner } from '@/components/members/refused-logs-banner';
 import { Banner } from '@/components/ui/banner';
 import { IconButton } from '@/components/ui/icon-button';
 import { RefreshIndicator } from '@/components/ui/refresh';
@@ -24,6 +25,7 @@ export function Header({ onBack }: { onBack?: () => void }): ReactElement {
         <RefreshIndicator />
       </View>
       {isOffline && <Banner isFlush tone="warning" icon="cloud-offline" message={t('shell.offline')} />}
+      <RefusedLogsBanner />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { IconName } from '@/src/navigation';
 import { color, corner, ink, size, space } from '@/src/theme';
@@ -46,8 +46,16 @@ export function ChipTabs<Value extends string>({
   value,
   onChange,
 }: ChipTabsProps<Value>): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const [ends, setEnds] = useState<Record<string, number>>({});
+  const overhang = width && (ends[value] ?? 0) + size.touch - width;
+  useEffect(() => scroller.current?.scrollTo({ x: Math.max(overhang, 0), animated: false }), [overhang]);
+
   return (
     <ScrollView
+      ref={scroller}
+      onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -58,6 +66,9 @@ export function ChipTabs<Value extends string>({
         <Chip
           key={option.value}
           role="tab"
+          onLayout={({ nativeEvent: { layout } }) =>
+            setEnds((known) => ({ ...known, [option.value]: layout.x + layout.width }))
+          }
           label={option.label}
           aria-selected={option.value === value}
           isActive={option.value === value}

@@ -9,12 +9,16 @@ export interface Delivery extends Services {
 }
 
 /** What shows a queued log before the server knows of it. */
-type QueuedContactLog = NewContactLog & { memberName: string };
+type QueuedContactLog = NewContactLog & { memberName: string; createdAt: string };
+
+const PROMPTLY_MS = 5000;
 
 /** How each kind of queued write is sent. A sender resolves once the screens show the saved record. */
 export const outboxSenders = {
   async contact_log({ api, queryClient }: Delivery, log: QueuedContactLog): Promise<void> {
-    await api.call(logContact, log);
+    // A log that never waited takes the server's time, which is surer than the device's.
+    const hasWaited = Date.now() - Date.parse(log.createdAt) > PROMPTLY_MS;
+    await api.call(logContact, { ...log, createdAt: hasWaited ? log.createdAt : undefined });
     await refreshQueries(queryClient, { topics: ['contact_log'] });
   },
 };

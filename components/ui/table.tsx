@@ -1,0 +1,133 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { color, size, space } from '@/src/theme';
+import { Button } from './button';
+import { Card } from './card';
+import { Icon } from './icon';
+import { Tappable } from './tappable';
+import { Text } from './text';
+
+const PAGE_SIZE = 25;
+const ROW_HEIGHT = 52;
+const BY_NAME = -1;
+
+type SortKey = string | number | null | undefined;
+
+export interface Column<Line> {
+  title: string;
+  /** Its least width. Spare room is shared in proportion. */
+  width: number;
+  sortBy: (line: Line) => SortKey;
+  render: (line: Line) => ReactNode;
+}
+
+interface Props<Line> {
+  nameTitle: string;
+  columns: Column<Line>[];
+  rows: Line[];
+  /** Totals, which stay last. */
+  footer?: Line[];
+  onOpen: (line: Line) => void;
+}
+
+function compare(first: SortKey, second: SortKey): number {
+  if (typeof first === 'string' || typeof second === 'string')
+    return String(first ?? '').localeCompare(String(second ?? ''));
+  return (first ?? Number.MIN_SAFE_INTEGER) - (second ?? Number.MIN_SAFE_INTEGER);
+}
+
+/** Sorts by any column. The names stay in view while a narrow screen scrolls the figures. */
+export function Table<Line extends { id: string; name: string }>({
+  nameTitle,
+  columns,
+  rows,
+  footer = [],
+  onOpen,
+}: Props<Line>): ReactElement {
+  const { t } = useTranslation();
+  const lineHeight = { height: ROW_HEIGHT * useWindowDimensions().fontScale };
+  const [sort, setSort] = useState({ column: BY_NAME, direction: 1 });
+  const [shown, setShown] = useState(PAGE_SIZE);
+  const keyOf = columns[sort.column]?.sortBy ?? ((line: Line): SortKey => line.name);
+  const lines = [...rows]
+    .sort((first, second) => sort.direction * compare(keyOf(first), keyOf(second)))
+    .slice(0, shown);
+
+  function renderHeading(title: string, column: number): ReactElement {
+    const isSorted = sort.column === column;
+    // Names start from A, and figures from the largest.
+    const direction = isSorted ? -sort.direction : column === BY_NAME ? 1 : -1;
+    return (
+      <Tappable
+        aria-label={t('common.sort_by', { title })}
+        onPress={() => setSort({ column, direction })}
+        style={[styles.heading, column !== BY_NAME && styles.headingOfFigures]}
+      >
+        <Text variant="detail" tone={isSorted ? 'accent' : 'muted'} numberOfLines={1}>
+          {title}
+        </Text>
+        {isSorted && <Icon name={sort.direction > 0 ? 'arrow-up' : 'arrow-down'} size={12} />}
+      </Tappable>
+    );
+  }
+
+  return (
+    <>
+      <Card style={styles.table}>
+        <View style={styles.names}>
+          {renderHeading(nameTitle, BY_NAME)}
+          {lines.map((line) => (
+            <Tappable key={line.id} onPress={() => onOpen(line)} style={[styles.cell, lineHeight]}>
+              <Text variant="row" numberOfLines={2}>
+                {line.name}
+              </Text>
+            </Tappable>
+          ))}
+          {footer.map((line) => (
+            <View key={line.id} style={[styles.cell, lineHeight]}>
+              <Text variant="row">{line.name}</Text>
+            </View>
+          ))}
+        </View>
+        <ScrollView horizontal contentContainerStyle={styles.figures}>
+          {columns.map(({ title, width, render }, index) => (
+            <View key={title} style={{ flexGrow: width, minWidth: width }}>
+              {renderHeading(title, index)}
+              {[...lines, ...footer].map((line) => {
+                const content = render(line);
+                return (
+                  <View
+                    key={line.id}
+                    role="group"
+                    aria-label={`${line.name}, ${title}`}
+                    style={[styles.cell, styles.figure, lineHeight]}
+                  >
+                    {typeof content === 'string' ? (
+                      <Text variant={footer.includes(line) ? 'row' : 'body'}>{content}</Text>
+                    ) : (
+                      content
+                    )}
+                  </View>
+                );
+              })}
+            </View>
+          ))}
+        </ScrollView>
+      </Card>
+      {rows.length > shown && (
+        <Button kind="quiet" label={t('common.show_more')} onPress={() => setShown(shown * 2)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { flexDirection: 'row', gap: 0, paddingVertical: 0, paddingEnd: 0 },
+  names: { width: '32%', maxWidth: 240 },
+  figures: { flexGrow: 1, paddingEnd: space.base },
+  heading: { height: size.touch, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  headingOfFigures: { justifyContent: 'flex-end' },
+  cell: { justifyContent: 'center', borderTopWidth: 1, borderTopColor: color.line },
+  figure: { alignItems: 'flex-end' },
+});
