@@ -12,7 +12,7 @@ export interface Format {
   bytes: (bytes: number) => string;
   /** A location's `YYYY-MM-DD`, as "Jan 21" unless the options say more. */
   day: (day: string, options?: Intl.DateTimeFormatOptions) => string;
-  /** "today", "yesterday", "tomorrow", or the date, with its year if that isn't this one. */
+  /** "today", "yesterday", "tomorrow", or the date, with its year once it is half a year away. */
   nearDay: (day: string, today: string) => string;
   month: (month: string) => string;
   /** From 0 for Sunday. */
@@ -77,7 +77,7 @@ export function createFormat(locale: string, t: TFunction): Format {
     nearDay(date, today) {
       const word = (['yesterday', 'today', 'tomorrow'] as const)[daysBetween(today, date) + 1];
       if (word) return t(`common.${word}`);
-      return day(date, date.slice(0, 4) === today.slice(0, 4) ? undefined : { dateStyle: 'medium' });
+      return day(date, Math.abs(daysBetween(today, date)) < 180 ? undefined : { dateStyle: 'medium' });
     },
     ago(at, now) {
       const minutes = differenceInMinutes(now, new Date(at));
