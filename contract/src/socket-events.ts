@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+import type { Message, ThreadUpdate } from './chat/schemas';
 import type { ErrorBody } from './errors';
 import type { PushPayload } from './notifications/schemas';
 import type { Access } from './permissions';
@@ -18,6 +19,9 @@ export type Acknowledgement<Data = unknown> = { data: Data } | { error: ErrorBod
 /** The events that the server emits, each with what it carries. */
 export interface ServerEvents {
   'data:changed': DataChange;
+  'message:new': Message;
+  'message:update': Message;
+  'thread:update': ThreadUpdate;
   /** The socket's token is about to expire; the app answers with `auth:renew {token}`. */
   'auth:expiring': null;
   'import:progress': ImportProgress;

@@ -1,9 +1,11 @@
 import { authWording } from './auth/wording';
+import { chatWording } from './chat/wording';
 import { dashboardWording } from './dashboard/wording';
 import { filesWording } from './files/wording';
 import { goalsWording } from './goals/wording';
 import { locationsWording } from './locations/wording';
 import { membersWording } from './members/wording';
+import { notificationsWording } from './notifications/wording';
 import { peopleWording } from './people/wording';
 import { sourcesWording } from './sources/wording';
 import { commonWording } from './common-wording';
@@ -12,11 +14,13 @@ import { commonWording } from './common-wording';
 export const wordings = [
   commonWording,
   authWording,
+  chatWording,
   dashboardWording,
   filesWording,
   goalsWording,
   locationsWording,
   membersWording,
+  notificationsWording,
   peopleWording,
   sourcesWording,
 ] as const;

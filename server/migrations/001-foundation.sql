@@ -146,16 +146,6 @@ end $$;
 create trigger append_only before update or delete or truncate on audit_log
   for each statement execute function refuse_audit_change();
 
-create table notifications (
-  id bigint generated always as identity primary key,
-  user_id uuid not null references users,
-  category text not null,
-  payload jsonb not null,
-  shift_start timestamptz,
-  created_at timestamptz not null
-);
-create index on notifications (user_id, id);
-
 -- Socket.IO's adapter passes events too large for NOTIFY through this table.
 create unlogged table socket_io_attachments (
   id bigserial primary key,

@@ -4,11 +4,13 @@ import { loadRights } from '../src/core/access/rights';
 import { features } from '../src/features';
 import type { Company } from './support/company';
 import { test } from './support/fixtures';
-import type { RouteCase } from './support/route-case';
+import type { EventCase, RouteCase } from './support/route-case';
 
-const cases = Object.values(
-  import.meta.glob<RouteCase[]>('./route-cases/*.ts', { eager: true, import: 'default' }),
+const allCases = Object.values(
+  import.meta.glob<(RouteCase | EventCase)[]>('./route-cases/*.ts', { eager: true, import: 'default' }),
 ).flat();
+const cases = allCases.filter((each) => 'route' in each);
+const eventCases = allCases.filter((each) => 'event' in each);
 const routes = features.flatMap((feature) => feature.endpoints.map(({ route }) => route));
 const nameOf = ({ method, url }: RouteCase['route']) => `${method} ${url}`;
 
@@ -54,6 +56,42 @@ describe('a request that succeeds for an allowed person is refused to everyone e
       expect(response.status, await response.text()).toBe(200);
       const isAudited = route.method !== 'GET' && !unaudited;
       expect((await countAuditEntries(company)) > entriesBefore, 'audited').toBe(isAudited);
+    });
+  }
+});
+
+test('every socket event has a case', () => {
+  const served = features.flatMap((feature) => feature.socketEndpoints ?? []);
+  expect(new Set(eventCases.map(({ event }) => event.name))).toEqual(
+    new Set(served.map(({ event }) => event.name)),
+  );
+});
+
+describe('a socket event that succeeds for an allowed person is refused to everyone else', () => {
+  for (const { event, payload: prepare, unaudited } of eventCases) {
+    test(event.name, async ({ company }) => {
+      const { server, desk, colleague, outsider, newcomer } = company;
+      const payload = await prepare(company);
+      await expect(server.anonymous.connect()).rejects.toThrow('signed_out');
+
+      await server.db
+        .updateTable('memberships')
+        .set({ withheld: [event.access] })
+        .where('userId', '=', colleague.id)
+        .execute();
+      for (const person of [colleague, outsider, newcomer]) {
+        await expect((await person.connect()).call(event, payload), person.name).rejects.toMatchObject({
+          status: 403,
+        });
+      }
+
+      const socket = await desk.connect();
+      const entriesBefore = await countAuditEntries(company);
+      await socket.call(event, payload);
+      expect((await countAuditEntries(company)) > entriesBefore, 'audited').toBe(!unaudited);
+
+      await server.db.deleteFrom('sessions').where('id', '=', desk.sessionId).execute();
+      await expect(socket.call(event, payload), 'session ended').rejects.toMatchObject({ status: 401 });
     });
   }
 });

@@ -31,9 +31,11 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+export const TimeZone = text(64).refine(isTimeZone, refusedAs('timezone_unknown'));
+
 export const NewLocation = z.object({
   name: Name,
-  timezone: text(64).refine(isTimeZone, refusedAs('timezone_unknown')),
+  timezone: TimeZone,
   currency: z
     .string()
     .regex(/^[A-Z]{3}$/)

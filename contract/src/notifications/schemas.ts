@@ -1,5 +1,7 @@
 import * as z from 'zod';
-import { Id, Values } from '../primitives';
+import { refusedAs } from '../errors';
+import { TimeZone } from '../locations/schemas';
+import { Id, Instant, Values } from '../primitives';
 import type { NotificationType } from '../wording';
 
 /** What a notification is about. Each category is one of Profile's toggles. */
@@ -23,5 +25,31 @@ export const PushPayload = z.object({
   path: z.string(),
   locationId: Id.optional(),
   threadId: Id.optional(),
+  /** The number of the thread's message that it tells of. */
+  seq: z.number().optional(),
 });
 export type PushPayload = z.infer<typeof PushPayload>;
+
+export const InboxEntry = z.object({
+  id: z.number(),
+  category: NotificationCategory,
+  payload: PushPayload,
+  createdAt: Instant,
+  seenAt: Instant.nullable(),
+});
+export type InboxEntry = z.infer<typeof InboxEntry>;
+
+const ClockTime = z.iso.time({ precision: -1 });
+
+export const QuietHours = z
+  .object({ from: ClockTime, until: ClockTime, timezone: TimeZone })
+  .refine(({ from, until }) => from !== until, refusedAs('quiet_hours_empty', 'until'));
+export type QuietHours = z.infer<typeof QuietHours>;
+
+export const NotificationSettings = z.object({
+  /** These reach the inbox, but bring neither push nor mail. */
+  mutedCategories: z.array(NotificationCategory).max(NotificationCategory.options.length),
+  wantsMail: z.boolean(),
+  quietHours: QuietHours.nullable(),
+});
+export type NotificationSettings = z.infer<typeof NotificationSettings>;

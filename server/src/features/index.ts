@@ -1,5 +1,6 @@
 import type { Feature } from '../core/runtime';
 import { auth } from './auth';
+import { chat } from './chat';
 import { dashboard } from './dashboard';
 import { files } from './files';
 import { goals } from './goals';
@@ -13,6 +14,7 @@ import { system } from './system';
 // prettier-ignore
 export const features: Feature[] = [
   auth,
+  chat,
   dashboard,
   files,
   goals,

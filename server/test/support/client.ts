@@ -1,5 +1,7 @@
 import { toRequest, type Input, type Output, type Route } from '@bellwether/contract/route';
+import type { ClientEvent } from '@bellwether/contract/socket-events';
 import { io } from 'socket.io-client';
+import type * as z from 'zod';
 
 /** Given as `form`, these fields are sent as multipart. */
 type WithForm<R extends Route> = Input<R> & { form?: Record<string, string | File> };
@@ -46,6 +48,12 @@ export function createClient(url: string, token?: () => Promise<string> | string
       socket.once('connect', resolve).once('connect_error', reject),
     );
     return Object.assign(socket, {
+      /** The acknowledgement's data. A refusal is thrown, as for a route. */
+      async call<Event extends ClientEvent>(event: Event, payload: z.input<Event['payload']>) {
+        const { data, error } = await socket.emitWithAck(event.name, payload);
+        if (error) throw Object.assign(new Error(), error);
+        return data as z.output<Event['result']>;
+      },
       heard: (name: string) => events.filter(([heard]) => heard === name).map(([, data]) => data),
     });
   }

@@ -1,4 +1,6 @@
 import type { Input, Route } from '@bellwether/contract/route';
+import type { ClientEvent } from '@bellwether/contract/socket-events';
+import type * as z from 'zod';
 import type { Company } from './company';
 
 export interface RouteCase<R extends Route = Route> {
@@ -19,4 +21,18 @@ export function routeCase<R extends Route>(
   options?: Omit<RouteCase, 'route' | 'input'>,
 ): RouteCase {
   return { route, input, ...options };
+}
+
+/** The same for a socket event, which the front desk sends. */
+export interface EventCase<Event extends ClientEvent = ClientEvent> extends Pick<RouteCase, 'unaudited'> {
+  event: Event;
+  payload: (company: Company) => Promise<z.input<Event['payload']>>;
+}
+
+export function eventCase<Event extends ClientEvent>(
+  event: Event,
+  payload: EventCase<Event>['payload'],
+  options?: Pick<RouteCase, 'unaudited'>,
+): EventCase {
+  return { event, payload, ...options };
 }

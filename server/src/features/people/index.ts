@@ -3,6 +3,7 @@ import { endpoints } from './routes';
 import { mailInvite } from './send-invite';
 
 export { addMembership } from './add-membership';
+export { selectColleagues } from './queries';
 export { issueAdminInvite } from './send-invite';
 
 export const people: Feature = {
