@@ -91,5 +91,9 @@ export function useListedRecord<R extends Route>(
       .getQueriesData<InfiniteData<Page<{ id: string }>>>({ queryKey: [list.url, {}, 'pages'] })
       .flatMap(([, cached]) => (cached ? allItems(cached) : []))
       .find((row) => row.id === id);
-  return useRead(route, { id } as object as Input<R>, { initialData: findRow, initialDataUpdatedAt: 0 } as ReadOptions);
+  return useRead(
+    route,
+    { id } as object as Input<R>,
+    { initialData: findRow, initialDataUpdatedAt: 0 } as ReadOptions,
+  );
 }

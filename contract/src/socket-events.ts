@@ -4,6 +4,7 @@ import type { ErrorBody } from './errors';
 import type { PushPayload } from './notifications/schemas';
 import type { Access } from './permissions';
 import type { ImportProgress } from './sources/imports';
+import type { Coverage } from './schedule/schemas';
 import type { DataChange } from './topics';
 
 /** An event that the app emits, declared once like a route. */
@@ -18,6 +19,7 @@ export type Acknowledgement<Data = unknown> = { data: Data } | { error: ErrorBod
 
 /** The events that the server emits, each with what it carries. */
 export interface ServerEvents {
+  'coverage:update': Coverage;
   'data:changed': DataChange;
   'message:new': Message;
   'message:update': Message;

@@ -8,6 +8,7 @@ import { membersWording } from './members/wording';
 import { notificationsWording } from './notifications/wording';
 import { peopleWording } from './people/wording';
 import { sourcesWording } from './sources/wording';
+import { scheduleWording } from './schedule/wording';
 import { commonWording } from './common-wording';
 
 // prettier-ignore
@@ -23,6 +24,7 @@ export const wordings = [
   notificationsWording,
   peopleWording,
   sourcesWording,
+  scheduleWording,
 ] as const;
 
 type English = (typeof wordings)[number]['en'];

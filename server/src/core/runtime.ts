@@ -116,6 +116,7 @@ export interface Feature {
   jobs?: Job[];
   attachmentOwners?: Partial<Record<OwnerType, AttachmentOwner>>;
   onLocationAdded?: (work: Writing, locationId: string) => Promise<unknown>;
+  onTimeZoneChanged?: (work: Writing, locationId: string) => Promise<unknown>;
   /** Runs once the membership is in force. */
   onJoined?: (work: Writing, placement: Placement) => Promise<unknown>;
   /** Runs once the membership is out of force: removed, or its person deactivated or deleted. */

@@ -9,6 +9,7 @@ import { members } from './members';
 import { notifications } from './notifications';
 import { people } from './people';
 import { sources } from './sources';
+import { schedule } from './schedule';
 import { system } from './system';
 
 // prettier-ignore
@@ -23,5 +24,6 @@ export const features: Feature[] = [
   notifications,
   people,
   sources,
+  schedule,
   system,
 ];

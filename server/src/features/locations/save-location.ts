@@ -34,6 +34,8 @@ export async function updateLocation(
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
+  if (after.timezone !== before.timezone)
+    for (const feature of work.runtime.features) await feature.onTimeZoneChanged?.(work, id);
 
   if (isArchived === wasArchived) work.record('location.updated', { before, after, locationId: id });
   else {

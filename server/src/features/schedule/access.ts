@@ -1,0 +1,74 @@
+import { can, type Permission, type Rights } from '@bellwether/contract/permissions';
+import type { Shift } from '@bellwether/contract/schedule/schemas';
+import { sql, type RawBuilder } from 'kysely';
+import { findHolders } from '../../core/access/rights';
+import { lockByName } from '../../core/database/expressions';
+import { notFound } from '../../core/refusal';
+import type { Reading, Scope, Work, Writing } from '../../core/runtime';
+import { loadLocation, type StoredLocation } from '../locations';
+import { loadShift } from './queries';
+
+type ScheduleTable = 'shifts' | 'scheduleTemplates' | 'coverageRequests' | 'timeOffRequests';
+
+/** Writes to one location's schedule take turns, so that what each has read still holds when it commits. */
+export async function lockSchedule(work: Writing, locationId: string): Promise<StoredLocation> {
+  await lockByName(work.db, `schedule:${locationId}`);
+  return loadLocation(work, locationId);
+}
+
+/** Makes other locations wait to book these people. Taken once, after the location's lock, in one order. */
+export async function lockPeople({ db }: Writing, userIds: string[]): Promise<void> {
+  for (const id of [...new Set(userIds)].sort()) await lockByName(db, `bookings:${id}`);
+}
+
+/** Checks the caller's access where the record lives, and says where that is. */
+export async function authorizeRecord(reading: Reading, table: ScheduleTable, id: string): Promise<string> {
+  const { locationId } = await reading.db
+    .selectFrom(table)
+    .select('locationId')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  reading.authorize(locationId);
+  return locationId;
+}
+
+export async function lockScheduleOf(work: Work, table: ScheduleTable, id: string): Promise<StoredLocation> {
+  return lockSchedule(work, await authorizeRecord(work, table, id));
+}
+
+export function maySee(rights: Rights, { state, locationId }: Shift): boolean {
+  return can(rights, state === 'draft' ? 'schedule.edit' : 'schedule.view', locationId);
+}
+
+export async function lockShiftFor(
+  work: Work,
+  id: string,
+): Promise<{ location: StoredLocation; shift: Shift }> {
+  const location = await lockScheduleOf(work, 'shifts', id);
+  const shift = await loadShift(work, id);
+  if (!maySee(work.actor, shift)) throw notFound();
+  return { location, shift };
+}
+
+/** Whether these rights hold the permission at a row's location. */
+export function heldAtRow({ isAdmin, grants }: Rights, permission: Permission): RawBuilder<boolean> {
+  const held = grants.filter(({ permissions }) => permissions.includes(permission));
+  return isAdmin
+    ? sql<boolean>`true`
+    : sql<boolean>`location_id = any(${held.map(({ locationId }) => locationId)})`;
+}
+
+/** Who decides on someone's request: the location's other approvers or, with none, the admins. */
+export async function findApprovers(
+  { db }: Scope,
+  locationId: string,
+  requesterId: string,
+): Promise<string[]> {
+  for (const admins of ['never', 'always'] as const) {
+    const others = (await findHolders(db, 'schedule.approve', locationId, { admins })).filter(
+      (id) => id !== requesterId,
+    );
+    if (others.length > 0) return others;
+  }
+  return [];
+}

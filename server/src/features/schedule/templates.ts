@@ -1,0 +1,81 @@
+import { DONE, type Done, type Page, type PageQuery } from '@bellwether/contract/primitives';
+import type { NewTemplate, Slot, Template, TemplateChanges } from '@bellwether/contract/schedule/schemas';
+import { sql } from 'kysely';
+import { fetchPage } from '../../core/database/paging';
+import { conflict, invalid, notFound } from '../../core/refusal';
+import type { Reading, Work } from '../../core/runtime';
+import type { StoredLocation } from '../locations';
+import { lockScheduleOf } from './access';
+import { selectTeam } from './roster';
+
+const COLUMNS = ['id', 'locationId', 'name', 'revision', sql<Slot[]>`slots`.as('slots')] as const;
+
+export function listTemplates(
+  { db }: Reading,
+  { locationId, ...paging }: PageQuery & { locationId: string },
+): Promise<Page<Template>> {
+  return fetchPage(
+    db.selectFrom('scheduleTemplates').select(COLUMNS).where('locationId', '=', locationId),
+    paging,
+    ['name', 'id'],
+  );
+}
+
+export async function lockTemplateFor(
+  work: Work,
+  id: string,
+): Promise<{ location: StoredLocation; template: Template }> {
+  const location = await lockScheduleOf(work, 'scheduleTemplates', id);
+  const template = await work.db
+    .selectFrom('scheduleTemplates')
+    .select(COLUMNS)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  return { location, template };
+}
+
+/** Someone who has left may stay in a template that already named them. */
+async function requireStaff(
+  { db }: Work,
+  locationId: string,
+  slots: Slot[],
+  earlier: Slot[] = [],
+): Promise<void> {
+  const { rows: team } = await selectTeam(locationId).execute(db);
+  const allowed = new Set([...team.map(({ id }) => id), ...earlier.map(({ assigneeId }) => assigneeId)]);
+  const index = slots.findIndex(({ assigneeId }) => assigneeId && !allowed.has(assigneeId));
+  if (index >= 0) throw invalid('shift_assignee_not_staff', `slots.${index}.assigneeId`);
+}
+
+export async function createTemplate(work: Work, { slots, ...template }: NewTemplate): Promise<Template> {
+  await requireStaff(work, template.locationId, slots);
+  const after = await work.db
+    .insertInto('scheduleTemplates')
+    .values({ ...template, slots: JSON.stringify(slots) })
+    .returning(COLUMNS)
+    .executeTakeFirstOrThrow();
+  work.record('schedule_template.created', { after });
+  return after;
+}
+
+export async function updateTemplate(work: Work, id: string, changes: TemplateChanges): Promise<Template> {
+  const { template: before } = await lockTemplateFor(work, id);
+  const { name, slots, revision } = { ...before, ...changes };
+  if (revision !== before.revision) throw conflict('conflict');
+  await requireStaff(work, before.locationId, slots, before.slots);
+  const after = await work.db
+    .updateTable('scheduleTemplates')
+    .set({ name, slots: JSON.stringify(slots), revision: revision + 1 })
+    .where('id', '=', id)
+    .returning(COLUMNS)
+    .executeTakeFirstOrThrow();
+  work.record('schedule_template.updated', { before, after });
+  return after;
+}
+
+export async function deleteTemplate(work: Work, id: string): Promise<Done> {
+  const { template: before } = await lockTemplateFor(work, id);
+  await work.db.deleteFrom('scheduleTemplates').where('id', '=', id).execute();
+  work.record('schedule_template.deleted', { before });
+  return DONE;
+}
