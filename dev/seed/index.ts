@@ -1,6 +1,7 @@
 import type { Writing } from '@bellwether/server/core/runtime';
 import { seedGoals } from './goals';
 import { seedMembers } from './members';
+import { seedSchedule } from './schedule';
 import { seedCompany, type SampleCompany } from './sample-company';
 import { seedSources } from './sources';
 
@@ -9,6 +10,7 @@ const featureSeeds = [
   seedMembers,
   seedSources,
   seedGoals,
+  seedSchedule,
 ];
 
 /** Fills an empty database with a sample chain, whose history runs up to today. */
