@@ -15,6 +15,7 @@ export async function startSmtpInbox(port = 0): Promise<SmtpInbox> {
   const mails: Mail[] = [];
   const smtp = new SMTPServer({
     authOptional: true,
+    disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, { envelope }, done) {
