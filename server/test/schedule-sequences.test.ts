@@ -105,9 +105,12 @@ test(
         routes.createShift,
         { ...terms, locationId, assigneeId: person.id, publish: true },
       ];
+      const withdraw = [owner(cover?.coverId), requests.withdrawClaim, { id: cover?.id }];
       // The steps that others depend on come up more often.
       return [
         ...Array(4).fill([assign, ask, claim]).flat(),
+        withdraw,
+        withdraw,
         [admin, routes.createShift, { ...terms, locationId, publish: flag }],
         [admin, routes.updateShift, { id: shift?.id, ...terms }],
         [admin, routes.updateShift, { id: shift?.id, assigneeId: flag ? person.id : null }],
@@ -117,7 +120,6 @@ test(
         [admin, routes.publishWeek, week],
         [admin, routes.discardDrafts, week],
         [person, routes.pickUpShift, { id: likely(shifts, 'open')?.id }],
-        [owner(cover?.coverId), requests.withdrawClaim, { id: cover?.id }],
         [owner(unclaimed?.requesterId), requests.cancelCoverage, { id: unclaimed?.id }],
         [admin, requests.approveCoverage, { id: cover?.id }],
         [admin, requests.denyCoverage, { id: cover?.id }],
@@ -160,7 +162,7 @@ test(
         server.clock.set('2027-01-25T00:30:00Z');
         for (const roll of rolls) await play(roll);
       }),
-      { seed: 5, numRuns: 6, endOnFailure: true },
+      { seed: 5, numRuns: 8, endOnFailure: true },
     );
     const moves = await movesFor(fc.sample(dice, { seed: 5 })[0]);
     expect(
