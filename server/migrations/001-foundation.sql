@@ -1,8 +1,12 @@
 create extension if not exists unaccent;
 
 -- Text as search compares it: without case or accents.
-create function fold(value text) returns text language sql immutable parallel safe strict
+create function fold(value text) returns text language plpgsql immutable parallel safe strict as $$
+begin
+  -- Most text is ASCII, which has no accents to look up.
+  if octet_length(value) = length(value) then return lower(value); end if;
   return lower(public.unaccent('public.unaccent', normalize(value)));
+end $$;
 
 create type role as enum ('admin', 'manager', 'front_desk');
 create type language as enum ('en', 'es');

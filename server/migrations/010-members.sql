@@ -67,15 +67,16 @@ create table members (
 );
 create index members_lists on members (location_id, status, due_order, name, id) include (synced_status);
 
+-- Imports fill this table and the next in bulk, and members are never deleted, so neither checks a foreign key.
 create table visits (
-  member_id uuid not null references members,
+  member_id uuid not null,
   visited_on date not null,
   primary key (member_id, visited_on)
 );
 
 create table member_status_changes (
   id bigint generated always as identity,
-  member_id uuid not null references members,
+  member_id uuid not null,
   location_id uuid not null,
   changed_on date not null,
   -- Null when the member is first seen.

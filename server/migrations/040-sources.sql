@@ -48,7 +48,8 @@ create unique index one_members_list on source_locations (location_id) where is_
 create table source_members (
   member_id uuid not null,
   source_id uuid not null,
-  knowledge json not null,
+  -- As `packKnowledge` writes it.
+  knowledge text not null,
   primary key (member_id, source_id)
 );
 

@@ -8,18 +8,20 @@ import {
 } from '@bellwether/contract/sources/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Banner } from '@/components/ui/banner';
 import { Row, RowGroup } from '@/components/ui/row';
 import { Section } from '@/components/ui/screen';
+import { Inline } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { describeProblem } from '@/src/i18n';
 import type { Format } from '@/src/utils/format';
 import { ImportFigures } from '../import-figures';
 import { SkippedRows } from '../skipped-rows';
-import { joinWords } from '../source-words';
 
+const PLAIN_FIELDS: Field[] = ['date', 'email', 'phone', 'plan'];
 const LABELLED_FIELDS: Field[] = [
   'lastVisit',
   'frozenUntil',
@@ -60,16 +62,22 @@ function Sample({ values }: SampleRow): ReactElement {
       : value;
   }
 
-  const labelled = joinWords(
-    ...LABELLED_FIELDS.map((field) => values[field] && `${t(`sources.fields.${field}`)}: ${shown(field)}`),
-  );
+  const details = [
+    ...PLAIN_FIELDS.map(shown),
+    ...LABELLED_FIELDS.map((field) => shown(field) && `${t(`sources.fields.${field}`)}: ${shown(field)}`),
+  ];
   return (
     <Row
       title={shown('amount') || shown('fullName') || shown('email') || shown('memberId')}
-      detail={joinWords(shown('date'), shown('plan'), shown('email'), shown('phone'))}
       trailing={meaning && <Badge label={t(`sources.meanings.${meaning}`)} />}
     >
-      {labelled !== '' && <Text variant="detail">{labelled}</Text>}
+      <Inline wrap gap="snug" style={styles.details}>
+        {details.filter(Boolean).map((detail, index) => (
+          <Text key={index} variant="detail">
+            {detail}
+          </Text>
+        ))}
+      </Inline>
     </Row>
   );
 }
@@ -112,3 +120,5 @@ export function PreviewOutcome({
     </>
   );
 }
+
+const styles = StyleSheet.create({ details: { rowGap: 0 } });

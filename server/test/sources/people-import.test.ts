@@ -52,6 +52,28 @@ describe('a members list', () => {
     expect((await namesByStatus(company)).recovered).toEqual(['Hugo']);
   });
 
+  test('namesakes stay as many people from one file to the next', async ({ company }) => {
+    const source = await addSource(company, 'members');
+    const list = 'Name,Email\nJo Park,a@example.com\nJo Park,';
+    await source.upload(list);
+    await source.upload(`${list}\nJo Park,b@example.com`);
+    const members = await membersAt(company);
+    await source.upload(`${list}\nJo Park,b@example.com`);
+    expect(await membersAt(company)).toEqual(members);
+  });
+
+  test('awkward text is stored as it was written, and an old email still finds its member', async ({
+    company,
+  }) => {
+    const source = await addSource(company, 'members');
+    await source.upload('ID,Name,Email,Plan\n1,=1+1,old@example.com,"a\tb\nc"');
+    await source.upload('ID,Name,Email,Plan\n1,"<b>x</b> ""\\n"" 森",new@example.com,"a\tb\nc"');
+    await (await addSource(company, 'visits')).upload('Email,Date\nold@example.com,2027-01-20');
+    expect(await membersAt(company)).toMatchObject([
+      { name: '<b>x</b> "\\n" 森', email: 'new@example.com', plan: 'a b c', lastVisit: '2027-01-20' },
+    ]);
+  });
+
   test('someone gone from it is cancelled, and someone whose row can’t be read is not', async ({
     company,
   }) => {

@@ -3,7 +3,7 @@ import { authorizeMemberFiles } from './access';
 import { endpoints } from './routes';
 
 export { countByStatus } from './queries';
-export { settleMembers } from './settle-members';
+export { addMembers, FACT_COLUMNS, settleMembers } from './settle-members';
 
 export const members: Feature = {
   endpoints,

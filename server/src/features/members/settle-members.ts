@@ -1,41 +1,77 @@
 import { shiftDay } from '@bellwether/contract/days';
 import { LAPSE_DAYS, RECOVERY_DAYS } from '@bellwether/contract/members/rules';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Writing } from '../../core/runtime';
 import { recountMembers } from './recount-members';
 
+/** The columns of a member that the studio's sources give. */
+export const FACT_COLUMNS = sql`id, location_id, external_id, name, email, phone, plan, dues, joined_on, standing, frozen_until, last_visit`;
+
+interface SyncedLocation {
+  id: string;
+  today: string;
+}
+
 /**
- * The one place where statuses are worked out. An import calls it once it has written what its source says
- * (`standing`, `last_visit`, `joined_on` and the location's `visits_from`). Only members who change are written.
+ * The one place where statuses are worked out: from what the sources say (`standing`, `last_visit`, `joined_on` and
+ * the location's `visits_from`), as of the location's today. It resolves to an expression over a member's columns.
  */
-export async function settleMembers(
-  work: Writing,
-  { id: locationId, today }: { id: string; today: string },
-): Promise<void> {
-  const { visitsFrom, hasVisitData } = await work.db
+async function judgeAsOfToday(
+  { db }: Writing,
+  { id, today }: SyncedLocation,
+  isBringingVisits = false,
+): Promise<{ status: RawBuilder<unknown> }> {
+  const { visitsFrom, hasVisitData } = await db
     .updateTable('locations')
     .set({
       membersAsOf: today,
-      hasVisitData: sql`visits_from is not null
-        or exists (select from members where location_id = ${locationId} and last_visit is not null)`,
+      hasVisitData: sql`${isBringingVisits} or visits_from is not null
+        or exists (select from members where location_id = ${id} and last_visit is not null)`,
     })
-    .where('id', '=', locationId)
+    .where('id', '=', id)
     .returning(['visitsFrom', 'hasVisitData'])
     .executeTakeFirstOrThrow();
   const seenSince = shiftDay(today, -LAPSE_DAYS);
+  return {
+    status: sql`case
+      when standing in ('cancelled', 'frozen') then standing
+      when last_visit >= ${seenSince} then 'active'
+      when standing = 'lapsed' then 'lapsed'
+      when not ${hasVisitData} then 'active'
+      when last_visit is null and greatest(joined_on, ${visitsFrom}::date) >= ${seenSince} then 'active'
+      else 'lapsed'
+    end`,
+  };
+}
+
+/** Adds the rows of `facts` with their statuses, which spares a long list being written twice. */
+export async function addMembers(
+  work: Writing,
+  location: SyncedLocation,
+  facts: RawBuilder<unknown>,
+  haveVisited: boolean,
+): Promise<void> {
+  const { status } = await judgeAsOfToday(work, location, haveVisited);
+  await sql`
+    with added as (
+      insert into members (${FACT_COLUMNS}, synced_status, status_since, updated_at)
+      select ${FACT_COLUMNS}, ${status}, ${location.today}, ${work.now} from ${facts}
+      returning id, location_id, status_since, synced_status, absence
+    )
+    insert into member_status_changes (member_id, location_id, changed_on, to_status, absence) select * from added
+  `.execute(work.db);
+}
+
+/** An import calls this once it has written what its source says. Only members who change are written. */
+export async function settleMembers(work: Writing, location: SyncedLocation): Promise<void> {
+  const { id: locationId, today } = location;
+  const { status } = await judgeAsOfToday(work, location);
 
   await sql`
     with changes as (
       select id, synced_status as was, becomes, came_and_went
       from members, lateral (
-        select case
-          when standing in ('cancelled', 'frozen') then standing
-          when last_visit >= ${seenSince} then 'active'
-          when standing = 'lapsed' then 'lapsed'
-          when not ${hasVisitData} then 'active'
-          when last_visit is null and greatest(joined_on, ${visitsFrom}::date) >= ${seenSince} then 'active'
-          else 'lapsed'
-        end as becomes,
+        select ${status} as becomes,
         -- Between two imports far apart, a lapsed member can come back and lapse anew.
         coalesce(synced_status = 'lapsed' and last_visit >= status_since, false) as came_and_went
       ) judged

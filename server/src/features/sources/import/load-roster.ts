@@ -3,6 +3,7 @@ import { localDay } from '../../../core/calendar';
 import type { Db } from '../../../core/database/open-database';
 import { anyOf } from '../../../core/database/expressions';
 import type { Scope } from '../../../core/runtime';
+import { MEMBER_LAYOUT } from '../plan/batches';
 import type { RosterStudio, StoredRoster } from '../plan/roster-types';
 import type { StoredSource } from '../queries';
 
@@ -21,20 +22,18 @@ export async function loadStudios({ db, now }: Scope, { locationId }: StoredSour
   return rows.map((row) => ({ ...row, today: localDay(now, row.timezone) }));
 }
 
-async function loadMemberList(db: Db, locationId: string): Promise<string> {
-  const { rows } = await sql<{ list: string | null }>`
-    select json_agg(known)::text as list from (
-      select facts, (
-        select coalesce(json_object_agg(source_id, knowledge), '{}') from source_members where member_id = facts.id
-      ) as "bySource"
-      from (
-        select id, location_id as "locationId", external_id as "externalId", name, email, phone, plan, dues::text,
-          joined_on as "joinedOn", standing, frozen_until as "frozenUntil", last_visit as "lastVisit"
-        from members where location_id = ${locationId}
-      ) facts
-    ) known
+/** In pieces, so that no single row of the answer takes long to receive. */
+async function loadMemberLists(db: Db, locationId: string): Promise<string[]> {
+  const facts = Object.keys(MEMBER_LAYOUT).map((field) => sql`${sql.ref(field)}, chr(9)`);
+  const { rows } = await sql<{ list: string }>`
+    select string_agg(line, chr(10)) as list from (
+      select row_number() over () / 2500 as piece, concat(${sql.join(facts)}, (
+        select string_agg(source_id || chr(9) || knowledge, chr(9)) from source_members where member_id = members.id
+      )) as line
+      from members where location_id = ${locationId}
+    ) lines group by piece
   `.execute(db);
-  return rows[0]?.list ?? '[]';
+  return rows.map(({ list }) => list);
 }
 
 export async function loadRoster(scope: Scope, source: StoredSource): Promise<StoredRoster> {
@@ -49,6 +48,6 @@ export async function loadRoster(scope: Scope, source: StoredSource): Promise<St
     .where('removedAt', 'is', null)
     .where((row) => row('locationId', 'is', null).or('locationId', '=', anyOf(studios.map(({ id }) => id))))
     .execute();
-  for (const { id } of studios) roster.memberLists.push(await loadMemberList(db, id));
+  for (const { id } of studios) roster.memberLists.push(...(await loadMemberLists(db, id)));
   return roster;
 }

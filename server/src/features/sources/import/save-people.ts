@@ -3,8 +3,11 @@ import { sql } from 'kysely';
 import { anyOf } from '../../../core/database/expressions';
 import type { Writing } from '../../../core/runtime';
 import { countByStatus, settleMembers } from '../../members';
+import { VISIT_LAYOUT } from '../plan/batches';
 import type { PeoplePlan } from '../plan/plan-types';
+import { LISTING_POSITION } from '../plan/stored-members';
 import type { StoredSource } from '../queries';
+import { rowsIn } from './rows-in';
 import { saveRoster } from './save-roster';
 import type { Saved, Saving } from './saving';
 
@@ -24,7 +27,7 @@ async function takeOverMembersLists(
       where id in (select source_id from replaced) and id <> ${source.id} and location_id is not null
       returning id
     )
-    update source_members set knowledge = (knowledge::jsonb || '{"listing": null}')::json
+    update source_members set knowledge = jsonb_set(knowledge::jsonb, ${[LISTING_POSITION]}, 'null')::text
     where source_id in (select id from demoted)
       and member_id in (select id from members where location_id = any(${locationIds}))
       and exists (select from demoted)
@@ -60,15 +63,10 @@ async function saveVisits(
   const inserts = await progress.save(plan.visits, (batch) =>
     sql`
       insert into visits (member_id, visited_on, studio_id)
-      select * from json_to_recordset(${batch}) as visit("memberId" uuid, day date, "studioId" uuid)
+      select * from ${rowsIn(batch, VISIT_LAYOUT)} visit
       on conflict do nothing
     `.execute(db),
   );
-  await db
-    .updateTable('locations')
-    .set({ visitsFrom: sql`least(visits_from, ${plan.visitsFrom})` })
-    .where('id', '=', anyOf(source.locationId ? [source.locationId] : plan.locationIds))
-    .execute();
   const withoutList = fed.filter(({ membersListId }) => !membersListId).map(({ id }) => id);
   if (withoutList.length > 1) await moveToMostVisited(work, source.id, withoutList);
   const newVisits = inserts.reduce((sum, { numAffectedRows }) => sum + Number(numAffectedRows), 0);
@@ -79,11 +77,23 @@ async function saveVisits(
 export async function savePeople(work: Writing, saving: Saving, plan: PeoplePlan): Promise<Saved> {
   const { source, fed, progress } = saving;
   const { changes } = plan;
-  progress.startSaving(changes.newMembers, changes.changedMembers, changes.knowledge, plan.visits);
+  progress.startSaving(
+    ...changes.newcomers.map(({ batches }) => batches),
+    changes.changedMembers,
+    changes.knowledge,
+    plan.visits,
+  );
   const listChangesHands = fed.some(
     ({ id, membersListId }) => (membersListId === source.id) !== plan.membersListOf.includes(id),
   );
   if (listChangesHands) await takeOverMembersLists(work, source, plan.membersListOf);
+  if (plan.visitsFrom) {
+    await work.db
+      .updateTable('locations')
+      .set({ visitsFrom: sql`least(visits_from, ${plan.visitsFrom})` })
+      .where('id', '=', anyOf(source.locationId ? [source.locationId] : plan.locationIds))
+      .execute();
+  }
   await saveRoster(work, source.id, changes, progress);
   const visitFigures = plan.kind === 'visits' ? await saveVisits(work, saving, plan) : {};
 

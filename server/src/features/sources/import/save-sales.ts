@@ -3,10 +3,12 @@ import type { Warning } from '@bellwether/contract/sources/imports';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../../core/database/open-database';
 import type { Writing } from '../../../core/runtime';
+import { SALE_LAYOUT } from '../plan/batches';
 import type { SalesPlan } from '../plan/plan-types';
 import type { StoredSource } from '../queries';
 import type { Edge } from '../reader/sale-rows';
 import { loadMonthsOfSales, recountSales, type SalesDay } from './daily-sales';
+import { rowsIn } from './rows-in';
 import type { Saved, Saving } from './saving';
 
 function replacedBy({ saleIds, span }: SalesPlan): RawBuilder<boolean> {
@@ -40,9 +42,8 @@ async function insertSales(db: Db, sourceId: string, batch: string): Promise<Sal
   const { rows } = await sql<SalesDay>`
     with added as (
       insert into sales (source_id, location_id, sold_on, sold_at, external_id, net_amount)
-      select ${sourceId}, "locationId", day, timestamptz 'epoch' + instant * interval '1 millisecond', "saleId", amount - refunded
-      from json_to_recordset(${batch})
-        as sale("locationId" uuid, day date, instant bigint, "saleId" text, amount numeric, refunded numeric)
+      select ${sourceId}, location_id, day, timestamptz 'epoch' + instant * interval '1 millisecond', sale_id, amount - refunded
+      from ${rowsIn(batch, SALE_LAYOUT)} sale
       returning location_id, sold_on
     )
     select distinct * from added

@@ -1,12 +1,15 @@
 import { expect, test } from 'vitest';
 import { matchPeople } from './match-people';
 
-const known = (memberId, sourceId, ...identities) => ({ memberId, sourceId, identities });
+const identityOf = ([externalId, email, name]) => ({ externalId, email, name });
+const known = (memberId, sourceId, ...rows) => ({
+  memberId,
+  identities: rows.map((row) => [sourceId, identityOf(row)]),
+});
 
 /** Each row's member: a known one by id, a new one as "new 1", "new 2", and "?" where several fit. */
 function whoIs(rows, knownPeople = [], sourceId = 'list') {
-  const people = rows.map(([externalId, email, name]) => ({ externalId, email, name, phone: '' }));
-  const matches = people.map(matchPeople(people, knownPeople, sourceId));
+  const matches = matchPeople(rows.map(identityOf), knownPeople, sourceId);
   const newIds = [...new Set(matches.map(({ memberId }) => memberId))].filter(
     (id) => !knownPeople.some((each) => each.memberId === id),
   );

@@ -1,107 +1,131 @@
 import { randomUUID } from 'node:crypto';
-import type { Person } from '../reader/person';
-import { Directory, type Entry, type Identity, nameKeyOf } from './directory';
-import { byEmailAlone, byEmailWithName, byId, byNameAlone, type Matching, type Mention } from './match-rules';
+import { Directory, type Entry, type Identity, Mention } from './directory';
+import { byEmailAlone, byEmailWithName, byId, byNameAlone } from './match-rules';
 
-export interface KnownIdentities {
+export interface KnownPerson {
   memberId: string;
-  sourceId: string;
-  identities: Identity[];
+  identities: [sourceId: string, identity: Identity][];
 }
 
-export interface Match {
-  /** A new id where the person isn't known. All of their rows get the same one. */
-  memberId: string;
-  /** Several people fit, so the id is not one of theirs. */
-  isAmbiguous: boolean;
+/** Someone who isn't known gets a new id. All of a person's rows get the same object. */
+export type Match = Pick<Entry, 'memberId' | 'isAmbiguous'>;
+
+export function signatureOf({ externalId, email, name }: Identity): string {
+  return `${externalId}\n${email}\n${name}`;
 }
 
-export function identityOf({ externalId, email, name }: Omit<Person, 'phone'>): Identity {
-  return [externalId, email, name];
+export function isSameIdentity(a: Identity, b: Identity): boolean {
+  return a.externalId === b.externalId && a.email === b.email && a.name === b.name;
 }
 
-export function signatureOf(identity: Identity): string {
-  return identity.join('\n');
+function entryFor(memberId: string): Entry {
+  return { memberId, mentions: [], claim: undefined, isAmbiguous: false };
 }
 
+/** Ids in order from a random start. PostgreSQL indexes them far faster than scattered ones. */
+function idSequence(): () => string {
+  const start = randomUUID().slice(0, -6);
+  let count = 0;
+  return () => start + (count++).toString(16).padStart(6, '0');
+}
+
+/** The emails that stand beside more than one name. */
 function findSharedEmails(mentions: Mention[]): Set<string> {
-  const firstNames = new Map<string, string>();
+  const first = new Map<string, Mention>();
   const shared = new Set<string>();
-  for (const { email, nameKey } of mentions) {
-    if (!email || !nameKey) continue;
-    if (!firstNames.has(email)) firstNames.set(email, nameKey);
-    else if (firstNames.get(email) !== nameKey) shared.add(email);
+  for (const mention of mentions) {
+    const { email, name } = mention.identity;
+    if (!email || !name) continue;
+    const other = first.get(email);
+    if (!other) first.set(email, mention);
+    else if (other.nameKey !== mention.nameKey) shared.add(email);
   }
   return shared;
 }
 
-function detailOf({ externalId, email, name }: Mention): number {
+function fitsSeveral(mention: Mention, { emails, names }: Directory): boolean {
+  const { externalId, email, name } = mention.identity;
+  return (
+    !externalId && (!email || emails.find(mention).length > 1) && (!name || names.find(mention).length > 1)
+  );
+}
+
+/** Whom the source has named in just this way before, which keeps a list's lookalikes apart from one file to the next. */
+function namedSoBefore(mention: Mention, { emails, names }: Directory): Entry | undefined {
+  if (mention.identity.externalId) return undefined;
+  return (mention.identity.name ? names : emails)
+    .find(mention)
+    .find(
+      ({ claim, mentions }) =>
+        !claim &&
+        mentions.some(
+          ({ sourceId, identity }) =>
+            sourceId === mention.sourceId && isSameIdentity(identity, mention.identity),
+        ),
+    );
+}
+
+function detailOf({ identity: { externalId, email, name } }: Mention): number {
   return (externalId ? 4 : 0) + (email ? 2 : 0) + (name ? 1 : 0);
 }
 
-/** Says who each of a file's people is. The result doesn't depend on the order of the rows. */
-export function matchPeople(
-  people: Person[],
-  known: KnownIdentities[],
-  sourceId: string,
-): (person: Person) => Match {
-  const bySignature = new Map<string, Mention>();
-  for (const person of people) {
-    const signature = signatureOf(identityOf(person));
-    const { externalId, email, name } = person;
-    if (!bySignature.has(signature))
-      bySignature.set(signature, { externalId, email, name, nameKey: nameKeyOf(name) });
-  }
-  const mentions = [...bySignature.values()].sort((a, b) => detailOf(b) - detailOf(a));
-
-  const directory = new Directory();
-  const namedSoBefore = new Map<string, string>();
-  for (const each of known) {
-    for (const identity of each.identities) {
-      directory.add(each.memberId, each.sourceId, identity);
-      if (each.sourceId === sourceId && !identity[0]) namedSoBefore.set(signatureOf(identity), each.memberId);
-    }
-  }
-
-  const matching: Matching = {
-    sourceId,
-    directory,
-    sharedEmails: findSharedEmails(mentions),
-    claims: new Map(),
-  };
-  const assign = (mention: Mention, memberId: string | undefined): void => {
-    if (!memberId) return;
-    mention.entry = directory.add(memberId, sourceId, identityOf(mention));
-    if (!matching.claims.has(mention.entry)) matching.claims.set(mention.entry, mention);
-  };
-  const byAnyRule = (mention: Mention): Entry | undefined =>
-    byId(mention, matching) ??
-    byEmailWithName(mention, matching) ??
-    byEmailAlone(mention, matching) ??
-    byNameAlone(mention, matching);
-
-  // The sure matches go first, so that a guess never takes someone whom a later row names exactly.
-  for (const rule of [byId, byEmailWithName]) {
-    for (const mention of mentions) if (!mention.entry) assign(mention, rule(mention, matching)?.memberId);
-  }
-  const ambiguous = new Set<Mention>();
-  for (const mention of mentions) {
-    if (!mention.entry) assign(mention, byAnyRule(mention)?.memberId);
-    if (mention.entry) continue;
-    if (fitsSeveral(mention, directory)) ambiguous.add(mention);
-    assign(mention, namedSoBefore.get(signatureOf(identityOf(mention))) ?? randomUUID());
-  }
-
-  return (person) => {
-    const mention = bySignature.get(signatureOf(identityOf(person)));
-    if (!mention?.entry) throw new Error('Asked about a person who is not in the file');
-    return { memberId: mention.entry.memberId, isAmbiguous: ambiguous.has(mention) };
-  };
+/** Each row's mention, and the distinct ones with the most detailed first. */
+function gatherMentions(rows: Identity[], sourceId: string): { ofRows: Mention[]; distinct: Mention[] } {
+  const seen = new Map<string, Mention>();
+  const ofRows = rows.map((identity) => {
+    const withId = seen.get(identity.externalId);
+    const key =
+      withId && !isSameIdentity(withId.identity, identity) ? signatureOf(identity) : identity.externalId;
+    const mention = seen.get(key) ?? new Mention(sourceId, identity);
+    seen.set(key, mention);
+    return mention;
+  });
+  return { ofRows, distinct: [...seen.values()].sort((a, b) => detailOf(b) - detailOf(a)) };
 }
 
-function fitsSeveral({ externalId, email, nameKey }: Mention, directory: Directory): boolean {
-  if (externalId) return false;
-  return (
-    (!email || directory.withEmail(email).length > 1) && (!nameKey || directory.withName(nameKey).length > 1)
-  );
+/** Says whom each of a file's rows is about. */
+export function matchPeople(rows: Identity[], known: Iterable<KnownPerson>, sourceId: string): Match[] {
+  const directory = new Directory();
+  let knowsAnyone = false;
+  for (const { memberId, identities } of known) {
+    const entry = entryFor(memberId);
+    for (const [from, identity] of identities) directory.add(new Mention(from, identity), entry);
+    knowsAnyone = true;
+  }
+
+  const { ofRows, distinct } = gatherMentions(rows, sourceId);
+  function assign(mention: Mention, entry: Entry | undefined): void {
+    if (!entry) return;
+    directory.add(mention, entry);
+    entry.claim ??= mention;
+  }
+  // The sure matches go first, so that a guess never takes someone whom a later row names exactly.
+  for (const rule of knowsAnyone ? [byId, byEmailWithName] : []) {
+    for (const mention of distinct) if (!mention.entry) assign(mention, rule(mention, directory));
+  }
+
+  let sharedEmails: Set<string> | undefined;
+  function byEmailOrName(mention: Mention): Entry | undefined {
+    // Those with ids come first, so in a first file everyone so far has another id.
+    if (mention.identity.externalId && !knowsAnyone) return undefined;
+    const isShared = (sharedEmails ??= findSharedEmails(distinct)).has(mention.identity.email);
+    return (
+      byEmailWithName(mention, directory) ??
+      (isShared ? undefined : byEmailAlone(mention, directory)) ??
+      byNameAlone(mention, directory)
+    );
+  }
+
+  const nextId = idSequence();
+  function asStranger(mention: Mention): Entry {
+    const entry = namedSoBefore(mention, directory) ?? entryFor(nextId());
+    entry.isAmbiguous = fitsSeveral(mention, directory);
+    return entry;
+  }
+
+  for (const mention of distinct) {
+    if (!mention.entry)
+      assign(mention, byId(mention, directory) ?? byEmailOrName(mention) ?? asStranger(mention));
+  }
+  return ofRows.flatMap(({ entry }) => entry ?? []);
 }

@@ -1,5 +1,5 @@
 import { nameKeyOf } from '../people/directory';
-import { identityOf, type KnownIdentities, type Match, matchPeople } from '../people/match-people';
+import { type KnownPerson, type Match, matchPeople } from '../people/match-people';
 import type { Person } from '../reader/person';
 import type { Roster } from './roster';
 import type { KnownMember } from './roster-types';
@@ -11,34 +11,40 @@ export interface PersonRows<Row> extends Match {
 }
 
 /** Joins the records that different locations keep of one person, under the id of the first. */
-function joinAcrossLocations(roster: Roster): Map<string, KnownMember[]> {
+function joinAcrossLocations({ members, studios, sourceId }: Roster): Map<string, KnownMember[]> {
   const people = new Map<string, KnownMember[]>();
   const byLikeness = new Map<string, KnownMember[]>();
-  for (const [id, member] of roster.members) {
+  for (const [id, member] of members) {
     const { name, email, externalId, locationId } = member.facts;
-    const likeness =
-      roster.studios.size > 1 && (email || externalId) ? `${nameKeyOf(name)} ${email || externalId}` : id;
-    const twins = byLikeness.get(likeness);
-    if (twins?.every(({ facts }) => facts.locationId !== locationId)) {
+    const likeness = studios.size > 1 && (email || externalId) && `${nameKeyOf(name)} ${email || externalId}`;
+    const twins = likeness ? byLikeness.get(likeness) : undefined;
+    const ownId = member.bySource[sourceId]?.person.externalId;
+    const isTwin = ({ facts, bySource }: KnownMember): boolean =>
+      facts.locationId !== locationId &&
+      (!ownId || (bySource[sourceId]?.person.externalId ?? ownId) === ownId);
+    if (twins?.every(isTwin)) {
       twins.push(member);
     } else {
       const alone = [member];
       people.set(id, alone);
-      byLikeness.set(likeness, alone);
+      if (likeness) byLikeness.set(likeness, alone);
     }
   }
   return people;
 }
 
-function identitiesOf(memberId: string, { facts, bySource }: KnownMember): KnownIdentities[] {
-  const known = Object.entries(bySource).map(([sourceId, { person, aliases }]) => ({
-    memberId,
-    sourceId,
-    identities: [identityOf(person), ...aliases],
-  }));
-  return known.length > 0
-    ? known
-    : [{ memberId, sourceId: '', identities: [[facts.externalId, facts.email ?? '', facts.name]] }];
+function* knownPeople(people: Map<string, KnownMember[]>): Generator<KnownPerson> {
+  for (const [memberId, members] of people) {
+    const identities: KnownPerson['identities'] = [];
+    for (const { facts, bySource } of members) {
+      for (const [sourceId, { person, aliases }] of Object.entries(bySource)) {
+        for (const identity of [person, ...aliases]) identities.push([sourceId, identity]);
+      }
+      if (identities.length === 0)
+        identities.push(['', { externalId: facts.externalId, email: facts.email ?? '', name: facts.name }]);
+    }
+    yield { memberId, identities };
+  }
 }
 
 /** A file's rows, gathered by whom they are about. */
@@ -47,19 +53,23 @@ export function groupByPerson<Row extends { person: Person }>(
   roster: Roster,
 ): PersonRows<Row>[] {
   const people = joinAcrossLocations(roster);
-  const known = [...people].flatMap(([id, members]) => members.flatMap((member) => identitiesOf(id, member)));
-  const matchOf = matchPeople(
+  const matches = matchPeople(
     rows.map(({ person }) => person),
-    known,
+    knownPeople(people),
     roster.sourceId,
   );
-
-  const groups = new Map<string, PersonRows<Row>>();
-  for (const row of rows) {
-    const { memberId, isAmbiguous } = matchOf(row.person);
-    const group = groups.get(memberId);
+  const groups = new Map<Match | undefined, PersonRows<Row>>();
+  rows.forEach((row, index) => {
+    const match = matches[index];
+    const group = groups.get(match);
     if (group) group.rows.push(row);
-    else groups.set(memberId, { memberId, isAmbiguous, members: people.get(memberId) ?? [], rows: [row] });
-  }
+    else if (match)
+      groups.set(match, {
+        memberId: match.memberId,
+        isAmbiguous: match.isAmbiguous,
+        members: people.get(match.memberId) ?? [],
+        rows: [row],
+      });
+  });
   return [...groups.values()];
 }

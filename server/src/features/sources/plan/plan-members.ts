@@ -68,7 +68,7 @@ function sampleOf({
 export function planMembers(values: RowValues, roster: Roster, way: Way, now: string): PeoplePlan {
   const { sourceId } = roster;
   const { rows, unread } = readMemberRows(values);
-  const { status, frozen, frozenUntil } = values.sheet.columns;
+  const { columns } = values.sheet;
   const membersBefore = countMembers(roster);
   const listedBefore = new Map<KnownMember, Listing>();
   for (const member of roster.members.values()) {
@@ -94,20 +94,20 @@ export function planMembers(values: RowValues, roster: Roster, way: Way, now: st
     }
     if (!best) continue;
 
-    const { row, person, ...entry } = best;
+    const { row, person, locationId, listedAs, frozenUntil, plan, dues, joinedOn } = best;
     const member =
-      group.members.find(({ facts }) => facts.locationId === best.locationId) ??
+      group.members.find(({ facts }) => facts.locationId === locationId) ??
       group.members[0] ??
-      roster.add(group.memberId, best.locationId);
-    locationIds.add(best.locationId);
+      roster.add(group.memberId, locationId);
+    locationIds.add(locationId);
     if (listedNow.has(member)) continue;
     const before = listedBefore.get(member);
     const statedAt =
-      (status ?? frozen ?? frozenUntil)
-        ? (before?.listedAs === best.listedAs && before.statedAt) || now
+      (columns.status ?? columns.frozen ?? columns.frozenUntil)
+        ? (before?.listedAs === listedAs && before.statedAt) || now
         : null;
-    const listing = { ...entry, lastVisit, statedAt };
-    moveTo(roster, member, best.locationId);
+    const listing = { locationId, listedAs, frozenUntil, plan, dues, joinedOn, lastVisit, statedAt };
+    moveTo(roster, member, locationId);
     roster.noteVisit(member, lastVisit);
     roster.learn(
       member,

@@ -1,7 +1,7 @@
 import type { Way } from '@bellwether/contract/sources/imports';
 import type { RowValues } from '../reader/row-values';
 import { readSaleRows } from '../reader/sale-rows';
-import { toBatches } from './batches';
+import { SALE_LAYOUT, toBatches } from './batches';
 import { type SalesPlan, SAMPLE_ROWS } from './plan-types';
 
 export function planSales(values: RowValues, way: Way): SalesPlan {
@@ -13,7 +13,7 @@ export function planSales(values: RowValues, way: Way): SalesPlan {
       row,
       values: { date: day, amount, refunded: Number(refunded) ? refunded : null, saleId },
     })),
-    sales: toBatches(rows),
+    sales: toBatches(rows, SALE_LAYOUT),
     span,
     saleIds: way === 'push' ? saleIds : null,
   };

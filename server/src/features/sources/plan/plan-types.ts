@@ -2,7 +2,7 @@ import type { SampleRow, Warning } from '@bellwether/contract/sources/imports';
 import type { SaleRows } from '../reader/sale-rows';
 import type { RosterChanges } from './roster';
 
-export const SAMPLE_ROWS = 5;
+export const SAMPLE_ROWS = 3;
 
 interface BasePlan {
   /** The locations that the file has rows of. */

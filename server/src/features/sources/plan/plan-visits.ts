@@ -2,7 +2,7 @@ import type { SampleRow } from '@bellwether/contract/sources/imports';
 import { labelOf, type Person } from '../reader/person';
 import type { RowValues } from '../reader/row-values';
 import { readVisitRows, type VisitRow } from '../reader/visit-rows';
-import { toBatches } from './batches';
+import { toBatches, VISIT_LAYOUT } from './batches';
 import { groupByPerson, type PersonRows } from './group-by-person';
 import { type PeoplePlan, SAMPLE_ROWS } from './plan-types';
 import type { Roster } from './roster';
@@ -93,7 +93,7 @@ export function planVisits(values: RowValues, roster: Roster): PeoplePlan {
     changes: roster.changes(),
     warnings: unmatched * 2 > own.length ? [{ type: 'unmatched_visits', unmatched, visits: own.length }] : [],
     membersListOf: [],
-    visits: toBatches(visits),
+    visits: toBatches(visits, VISIT_LAYOUT),
     visitsFrom: firstDay,
     unmatchedVisits: unmatched,
   };

@@ -56,6 +56,6 @@ export interface RosterStudio extends Studio {
 export interface StoredRoster {
   studios: RosterStudio[];
   sources: (SourceRole & { locationId: string | null })[];
-  /** A JSON array of `KnownMember` for each location, which the main thread never has to parse. */
+  /** Each location's members as lines of text, which the main thread never has to parse. */
   memberLists: string[];
 }

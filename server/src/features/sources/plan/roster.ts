@@ -1,13 +1,14 @@
 import { shiftDay } from '@bellwether/contract/days';
-import { identityOf, signatureOf } from '../people/match-people';
+import { isSameIdentity, signatureOf } from '../people/match-people';
 import type { Person } from '../reader/person';
-import { toBatches } from './batches';
+import { KNOWLEDGE_LAYOUT, MEMBER_LAYOUT, toBatches } from './batches';
 import { combineSources } from './combine-sources';
 import type { KnownMember, Knowledge, MemberFacts, RosterStudio, StoredRoster } from './roster-types';
+import { packKnowledge, readStoredMember } from './stored-members';
 
-/** The rows to write, as JSON batches. Whoever is unchanged is in none. */
+/** The rows to write, in batches. Whoever is unchanged is in none. */
 export interface RosterChanges {
-  newMembers: string[];
+  newcomers: { studio: RosterStudio; batches: string[]; haveVisited: boolean }[];
   changedMembers: string[];
   knowledge: string[];
   newMemberCount: number;
@@ -34,7 +35,7 @@ export class Roster {
   ) {
     this.studios = new Map(studios.map((studio) => [studio.id, studio]));
     this.sources = new Map(sources.map((source) => [source.id, source]));
-    for (const member of memberLists.flatMap((list) => JSON.parse(list) as KnownMember[])) {
+    for (const member of memberLists.flatMap((list) => list.split('\n').map(readStoredMember))) {
       this.members.set(member.facts.id, member);
       this.stored.set(member.facts.id, { facts: { ...member.facts }, knowledge: member.bySource[sourceId] });
     }
@@ -65,13 +66,12 @@ export class Roster {
   /** Keeps what this source now says of a member, with every way in which it has named them. */
   learn(member: KnownMember, { person, listing }: Omit<Knowledge, 'aliases'>, alsoNamed: Person[]): void {
     const before = member.bySource[this.sourceId];
-    const aliases = new Map(before?.aliases.map((alias) => [signatureOf(alias), alias]));
-    for (const other of before ? [before.person, ...alsoNamed] : alsoNamed) {
-      const differs =
-        other.externalId !== person.externalId || other.email !== person.email || other.name !== person.name;
-      if (differs) aliases.set(signatureOf(identityOf(other)), identityOf(other));
-    }
-    member.bySource[this.sourceId] = { person, aliases: [...aliases.values()], listing };
+    const named = before ? [...before.aliases, before.person, ...alsoNamed] : alsoNamed;
+    const others = named.filter((other) => !isSameIdentity(other, person));
+    const distinct =
+      others.length > 1 ? [...new Map(others.map((other) => [signatureOf(other), other])).values()] : others;
+    const aliases = distinct.map(({ externalId, email, name }) => ({ externalId, email, name }));
+    member.bySource[this.sourceId] = { person, aliases, listing };
   }
 
   /** An older file never moves a last visit backwards. */
@@ -87,8 +87,11 @@ export class Roster {
         { sources, membersListId, yearAgo: shiftDay(today, -365) },
       ]),
     );
-    const [added, changed]: [MemberFacts[], MemberFacts[]] = [[], []];
-    const learned: { memberId: string; knowledge: Knowledge }[] = [];
+    const added = new Map(
+      [...this.studios].map(([id, studio]) => [id, { studio, members: [] as MemberFacts[] }]),
+    );
+    const changed: MemberFacts[] = [];
+    const learned: { memberId: string; knowledge: string }[] = [];
     const cancellations = new Map<string, number>();
     const count = (locationId: string, cancelled: boolean): unknown =>
       cancellations.set(locationId, (cancellations.get(locationId) ?? 0) + Number(cancelled));
@@ -97,9 +100,12 @@ export class Roster {
       const around = surroundings.get(member.facts.locationId);
       if (!around) continue;
       const before = this.stored.get(memberId);
+      // Visits change only those who came, and those whom no list keeps.
+      const isUntouched = member.bySource[sourceId] === before?.knowledge;
+      if (isUntouched && around.membersListId && sources.get(sourceId)?.kind === 'visits') continue;
       const facts = combineSources(member, around);
       if (!before || !isSame(facts, before.facts)) {
-        (before ? changed : added).push(facts);
+        (before ? changed : added.get(facts.locationId)?.members)?.push(facts);
         count(facts.locationId, false);
         if (before)
           count(
@@ -115,13 +121,17 @@ export class Roster {
         isSame(knowledge.person, known.person) &&
         isSame(knowledge.listing, known.listing) &&
         knowledge.aliases.length === known.aliases.length;
-      if (knowledge && !isKnown) learned.push({ memberId, knowledge });
+      if (knowledge && !isKnown) learned.push({ memberId, knowledge: packKnowledge(knowledge) });
     }
     return {
-      newMembers: toBatches(added),
-      changedMembers: toBatches(changed),
-      knowledge: toBatches(learned),
-      newMemberCount: added.length,
+      newcomers: [...added.values()].map(({ studio, members }) => ({
+        studio,
+        batches: toBatches(members, MEMBER_LAYOUT),
+        haveVisited: members.some(({ lastVisit }) => lastVisit),
+      })),
+      changedMembers: toBatches(changed, MEMBER_LAYOUT),
+      knowledge: toBatches(learned, KNOWLEDGE_LAYOUT),
+      newMemberCount: this.members.size - this.stored.size,
       cancellations,
     };
   }
