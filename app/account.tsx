@@ -9,10 +9,12 @@ import { MeContext } from '@/hooks/use-me';
 import { ScreensContext } from '@/hooks/use-screens';
 import { useServices } from '@/hooks/use-services';
 import { followChanges } from '@/src/api/follow-changes';
+import { followChat } from '@/src/api/follow-chat';
 import { createQueryClient, persistenceFor, wipeQueryCache } from '@/src/api/query-cache';
 import { runOutbox } from '@/src/api/run-outbox';
 import { wipeDeviceFiles } from '@/src/services/device-files';
 import { trackConnection } from '@/src/store/connection';
+import { wipeDrafts } from '@/src/store/drafts';
 import { currentSession } from '@/src/store/session';
 import { size, space } from '@/src/theme';
 import { Navigation } from './navigation/navigation';
@@ -48,6 +50,7 @@ export function Account({ userId }: { userId: string }): ReactElement {
     const running = [
       trackConnection(realtime),
       followChanges(realtime, queryClient),
+      followChat(realtime, queryClient),
       runOutbox(userId, { ...services, queryClient }),
       push.register(userId),
       realtime.connect(),
@@ -56,6 +59,7 @@ export function Account({ userId }: { userId: string }): ReactElement {
       for (const stop of running) stop();
       if (currentSession()?.userId === userId) return;
       queryClient.clear();
+      wipeDrafts();
       void wipeQueryCache();
       void wipeDeviceFiles();
     };

@@ -1,13 +1,11 @@
-import type { PushPayload } from '@bellwether/contract/notifications/schemas';
 import { useEffect, useEffectEvent } from 'react';
-import { useOpenPath } from '@/hooks/use-open-path';
+import { useOpenNotification } from '@/hooks/use-open-notification';
 import { useServices } from '@/hooks/use-services';
 
 /** Leads a tapped notification to its screen. Mount it once the navigator is ready. */
 export function PushOpener(): null {
   const { push } = useServices();
-  const openPath = useOpenPath();
-  const handleOpen = useEffectEvent(({ path, locationId }: PushPayload) => openPath(path, locationId));
+  const handleOpen = useEffectEvent(useOpenNotification());
   useEffect(() => push.onOpen((payload) => handleOpen(payload)), [push]);
   return null;
 }

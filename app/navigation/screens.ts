@@ -1,17 +1,21 @@
+import { chatScreens } from '@/app/chat/screens';
 import { dashboardScreens } from '@/app/dashboard/screens';
 import { membersScreens } from '@/app/members/screens';
 import { locationsScreens } from '@/app/locations/screens';
 import { moreScreens } from '@/app/more/screens';
+import { notificationsScreens } from '@/app/notifications/screens';
 import { sourcesScreens } from '@/app/sources/screens';
 import type { NamedScreen } from '@/hooks/use-screens';
 import type { ScreenName } from '@/src/navigation';
 
 // prettier-ignore
 const features = [
+  chatScreens,
   dashboardScreens,
   locationsScreens,
   membersScreens,
   moreScreens,
+  notificationsScreens,
   sourcesScreens,
 ];
 

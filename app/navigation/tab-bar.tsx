@@ -39,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               <View>
                 <Icon name={icon} tone={tone} size={24} />
                 {Badge && (
-                  <View style={styles.badge}>
+                  <View style={[styles.badge, isWide && styles.wideBadge]}>
                     <Badge />
                   </View>
                 )}
@@ -67,5 +67,7 @@ const styles = StyleSheet.create({
   tab: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center' },
   wideTab: { flexDirection: 'row', gap: space.snug },
   badge: { position: 'absolute', top: -4, left: 14, width: 48, alignItems: 'flex-start' },
+  // It grows away from the label beside it.
+  wideBadge: { left: -18, alignItems: 'flex-end' },
   smallLabel: { fontSize: 11 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LocationSwitcher } from '@/components/locations/location-switcher';
 import { RefusedLogsBanner } from '@/components/members/refused-logs-banner';
+import { Bell } from '@/components/notifications/bell';
 import { Banner } from '@/components/ui/banner';
 import { IconButton } from '@/components/ui/icon-button';
 import { RefreshIndicator } from '@/components/ui/refresh';
@@ -23,6 +24,7 @@ export function Header({ onBack }: { onBack?: () => void }): ReactElement {
           <LocationSwitcher />
         </Inline>
         <RefreshIndicator />
+        <Bell />
       </View>
       {isOffline && <Banner isFlush tone="warning" icon="cloud-offline" message={t('shell.offline')} />}
       <RefusedLogsBanner />

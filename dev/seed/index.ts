@@ -1,4 +1,5 @@
 import type { Writing } from '@bellwether/server/core/runtime';
+import { seedChat } from './chat';
 import { seedGoals } from './goals';
 import { seedMembers } from './members';
 import { seedSchedule } from './schedule';
@@ -11,6 +12,7 @@ const featureSeeds = [
   seedSources,
   seedGoals,
   seedSchedule,
+  seedChat,
 ];
 
 /** Fills an empty database with a sample chain, whose history runs up to today. */

@@ -1,8 +1,11 @@
+import { sendMessage } from '@bellwether/contract/chat/events';
+import type { Message, NewMessage } from '@bellwether/contract/chat/schemas';
 import { logContact } from '@bellwether/contract/members/routes';
 import type { NewContactLog } from '@bellwether/contract/members/schemas';
 import type { QueryClient } from '@tanstack/react-query';
 import type { Services } from '@/src/services/services';
 import { refreshQueries } from './refresh-queries';
+import { receiveMessage } from './transcripts';
 
 export interface Delivery extends Services {
   queryClient: QueryClient;
@@ -10,6 +13,8 @@ export interface Delivery extends Services {
 
 /** What shows a queued log before the server knows of it. */
 type QueuedContactLog = NewContactLog & { memberName: string; createdAt: string };
+
+type QueuedMessage = NewMessage & Partial<Pick<Message, 'attachment'>>;
 
 const PROMPTLY_MS = 5000;
 
@@ -20,6 +25,12 @@ export const outboxSenders = {
     const hasWaited = Date.now() - Date.parse(log.createdAt) > PROMPTLY_MS;
     await api.call(logContact, { ...log, createdAt: hasWaited ? log.createdAt : undefined });
     await refreshQueries(queryClient, { topics: ['contact_log'] });
+  },
+  async message(
+    { realtime, queryClient }: Delivery,
+    { attachment, ...message }: QueuedMessage,
+  ): Promise<void> {
+    await receiveMessage(queryClient, await realtime.emit(sendMessage, message));
   },
 };
 

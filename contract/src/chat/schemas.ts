@@ -4,10 +4,9 @@ import { Attachment } from '../files/schemas';
 import { Person } from '../people/schemas';
 import { Id, Instant, Name, text } from '../primitives';
 
-export const MAX_MESSAGE_LENGTH = 4000;
 export const MAX_GROUP_SIZE = 500;
 
-export const MessageBody = text(MAX_MESSAGE_LENGTH);
+export const MessageBody = text(4000);
 
 export const Message = z.object({
   id: Id,

@@ -7,7 +7,6 @@ export const chatWording = inBothLanguages(
       dm_partner_gone: "This person can't receive messages any more.",
       group_full: 'A group can have at most {{limit, number}} people.',
       thread_not_editable: 'Only a group that someone started can be renamed, added to or left.',
-      must_read_needs_group: 'Only a message in a group can be a must-read.',
     },
     audit: {
       thread: {
@@ -42,7 +41,6 @@ export const chatWording = inBothLanguages(
       dm_partner_gone: 'Esta persona ya no puede recibir mensajes.',
       group_full: 'Un grupo puede tener como máximo {{limit, number}} personas.',
       thread_not_editable: 'Solo se puede renombrar, ampliar o dejar un grupo que alguien haya creado.',
-      must_read_needs_group: 'Solo un mensaje de grupo puede ser de lectura obligatoria.',
     },
     audit: {
       thread: {

@@ -1,7 +1,7 @@
-import { pathToMessage } from '@bellwether/contract/chat/rules';
+import { mayAnnounce, pathToMessage } from '@bellwether/contract/chat/rules';
 import type { FoundMessage, Message } from '@bellwether/contract/chat/schemas';
 import { sql } from 'kysely';
-import { conflict } from '../../core/refusal';
+import { forbidden } from '../../core/refusal';
 import type { Reading, Work } from '../../core/runtime';
 import { markSeen, notify } from '../notifications';
 import { lockMessageFor } from './access';
@@ -11,8 +11,7 @@ import { reviseMessage } from './revise-message';
 export async function markMustRead(work: Work, id: string, isMustRead: boolean): Promise<Message> {
   const locked = await lockMessageFor(work, id);
   const { thread, message } = locked;
-  if (thread.locationId) work.authorize(thread.locationId);
-  if (thread.type === 'dm') throw conflict('must_read_needs_group');
+  if (!mayAnnounce(work.actor, thread)) throw forbidden();
   if (message.isMustRead === isMustRead) return message;
   if (!isMustRead) return reviseMessage(work, locked, 'message.unmarked', { isMustRead, confirmedIds: [] });
 
