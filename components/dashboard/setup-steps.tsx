@@ -26,7 +26,7 @@ export function SetupSteps(): ReactElement | null {
 
   const start: Record<keyof Setup, () => void> = {
     location: sheet.open,
-    data: () => navigation.navigate('Admin'),
+    data: () => navigation.navigate('Sources'),
     team: () => navigation.navigate('Admin'),
     goal: () => navigation.navigate('Sales', { section: 'goals' }),
   };

@@ -20,8 +20,8 @@ export function SyncBanner({
   const { t } = useTranslation();
   const format = useFormat();
   const { syncStatus, syncWay, syncError, lastSyncedOn, today, hasVisitData } = dashboard;
-  const upload = useScreenLink('Admin', t('dashboard.upload'));
-  const review = useScreenLink('Admin', t('dashboard.review'));
+  const upload = useScreenLink('Sources', t('dashboard.upload'));
+  const review = useScreenLink('Sources', t('dashboard.review'));
 
   if (syncStatus === 'error')
     return (

@@ -28,7 +28,7 @@ export function MemberList({ location, title, tabs, status }: Props): ReactEleme
     listMembers,
     search ? { locationId, search } : { locationId, status, withRecovered: status === 'active' },
   );
-  const bringData = useScreenLink('Admin', t('members.bring_data'));
+  const bringData = useScreenLink('Sources', t('members.bring_data'));
 
   function whyEmpty(): EmptyStateProps {
     if (search) return { icon: 'search', title: t('common.no_matches'), message: t('members.search_hint') };

@@ -87,6 +87,7 @@ export const SkipReason = z.enum([
   'bad_date',
   'no_amount',
   'bad_amount',
+  'bad_flag',
   'ambiguous_person',
   'matched_nobody',
   'other_studio',

@@ -52,7 +52,15 @@ export function awaitsAnswer(problem: Problem | null): boolean {
   return problem?.code.startsWith('ask_') ?? false;
 }
 
-const FAULTS: SkipReason[] = ['extra_cells', 'no_identity', 'no_date', 'bad_date', 'no_amount', 'bad_amount'];
+const FAULTS: SkipReason[] = [
+  'extra_cells',
+  'no_identity',
+  'no_date',
+  'bad_date',
+  'no_amount',
+  'bad_amount',
+  'bad_flag',
+];
 
 /** Whether a row was skipped because it can't be read, as against being left out on purpose. */
 export function isFault(reason: SkipReason): boolean {

@@ -52,17 +52,17 @@ function fitsSeveral(mention: Mention, { emails, names }: Directory): boolean {
 
 /** Whom the source has named in just this way before, which keeps a list's lookalikes apart from one file to the next. */
 function namedSoBefore(mention: Mention, { emails, names }: Directory): Entry | undefined {
-  if (mention.identity.externalId) return undefined;
-  return (mention.identity.name ? names : emails)
-    .find(mention)
-    .find(
-      ({ claim, mentions }) =>
-        !claim &&
-        mentions.some(
-          ({ sourceId, identity }) =>
-            sourceId === mention.sourceId && isSameIdentity(identity, mention.identity),
-        ),
-    );
+  const { externalId, email, name } = mention.identity;
+  if (externalId) return undefined;
+  const [withEmail, withName] = [emails.find(mention), names.find(mention)];
+  return (!name || (email && withEmail.length < withName.length) ? withEmail : withName).find(
+    ({ claim, mentions }) =>
+      !claim &&
+      mentions.some(
+        ({ sourceId, identity }) =>
+          sourceId === mention.sourceId && isSameIdentity(identity, mention.identity),
+      ),
+  );
 }
 
 function detailOf({ identity: { externalId, email, name } }: Mention): number {

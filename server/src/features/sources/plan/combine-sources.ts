@@ -13,14 +13,15 @@ function rankLists(
   { facts, bySource }: KnownMember,
   { sources, membersListId }: Surroundings,
 ): { person: Person; listing: Listing }[] {
-  const lists = Object.entries(bySource).flatMap(([id, { person, listing }]) => {
+  const lists: { id: string; person: Person; listing: Listing }[] = [];
+  for (const [id, { person, listing }] of Object.entries(bySource)) {
     const counts = id === membersListId || sources.get(id)?.isComplete === false;
-    if (!counts || listing?.locationId !== facts.locationId) return [];
-    // A list of phone numbers says nothing against a freeze, so it comes after the complete list.
-    const rank = id === membersListId ? '1' : listing.statedAt ? `2 ${listing.statedAt}` : '0';
-    return { person, listing, order: `${rank} ${id}` };
-  });
-  return lists.sort((a, b) => (a.order < b.order ? 1 : -1));
+    if (counts && listing?.locationId === facts.locationId) lists.push({ id, person, listing });
+  }
+  // A list of phone numbers says nothing against a freeze, so it comes after the complete list.
+  const rank = ({ id, listing }: (typeof lists)[number]): string =>
+    `${id === membersListId ? '1' : listing.statedAt ? `2 ${listing.statedAt}` : '0'} ${id}`;
+  return lists.sort((a, b) => (rank(a) < rank(b) ? 1 : -1));
 }
 
 function standingOfUnlisted(
@@ -38,13 +39,16 @@ function standingOfUnlisted(
 export function combineSources(member: KnownMember, surroundings: Surroundings): MemberFacts {
   const { facts, bySource } = member;
   const lists = rankLists(member, surroundings);
-  const others = Object.keys(bySource)
-    .sort()
-    .flatMap((id) => bySource[id] ?? []);
-  const people = [...lists, ...others].map(({ person }) => person);
-  const said = (field: keyof Person): string | undefined => people.find((person) => person[field])?.[field];
+  const everyone = [
+    ...lists,
+    ...Object.keys(bySource)
+      .sort()
+      .map((id) => bySource[id]),
+  ];
+  const said = (field: keyof Person): string | undefined =>
+    everyone.find((each) => each?.person[field])?.person[field];
   const contact = (field: 'email' | 'phone'): string | null =>
-    people.length > 0 ? (said(field) ?? null) : facts[field];
+    everyone.length > 0 ? (said(field) ?? null) : facts[field];
   const listed = (field: 'plan' | 'dues' | 'joinedOn' | 'frozenUntil'): string | null =>
     lists.length > 0 ? (lists.find(({ listing }) => listing[field])?.listing[field] ?? null) : facts[field];
 

@@ -50,8 +50,10 @@ export async function planImport({
   ...options
 }: ImportInput): Promise<PlannedImport> {
   const { kind, mapping, way } = options;
-  const table = (await openExport(pages))(kind, mapping);
-  const interpretation = interpret(table, { ...options, studios: roster.studios });
+  const interpretation = await openExport(pages).then((tableFor) =>
+    interpret(tableFor(kind, mapping), { ...options, studios: roster.studios }),
+  );
+  const rowCount = interpretation.sheet.table.rows.length + interpretation.misaligned.length;
   const reading = describe(interpretation);
   if (reading.questions.length > 0) return { reading };
 
@@ -68,7 +70,7 @@ export async function planImport({
     reading,
     ready: {
       plan,
-      tally: { rowCount: table.rows.length, skippedCount, skipped, blanked: values.blanked.list() },
+      tally: { rowCount, skippedCount, skipped, blanked: values.blanked.list() },
     },
   };
 }

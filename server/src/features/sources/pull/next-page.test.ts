@@ -27,6 +27,7 @@ test.each([
   ['', { next_cursor: 'a+b' }, '?cursor=a%2Bb'],
   ['', { nextPageToken: 'abc' }, '?pageToken=abc'],
   ['', { pageInfo: { endCursor: 'abc', hasNextPage: true } }, '?after=abc'],
+  ['', { links: [{ rel: 'next', href: '?p=2' }] }, '?p=2'],
   ['', { links: { next: '/members?p=2' } }, '?p=2'],
   ['', { _links: { next: { href: `${API}/2` } } }, '/2'],
 ])('"%s" answering %j goes on to %s', (query, envelope, next) => {

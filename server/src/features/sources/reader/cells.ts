@@ -36,7 +36,10 @@ export function keyOf(text: string): string {
 
 /** Undefined where the text says neither yes nor no. */
 export function flagOf(text: string): boolean | undefined {
-  const word = text.toLowerCase().replace('í', 'i');
+  const word = text
+    .toLowerCase()
+    .replace('í', 'i')
+    .replace(/^(yes|no)\b.*/, '$1');
   if (YES.has(word)) return true;
   return NO.has(word) ? false : undefined;
 }

@@ -20,10 +20,13 @@ const FREEZE_WORD = /^(?:frozen|freeze|(?:on )?hold|paused|suspended)$/i;
 
 function hasFreeze(values: RowValues, row: Row, frozenUntil: string | null): boolean {
   const { columns } = values.sheet;
-  const flag = values.sheet.text(row, 'frozen');
-  if (columns.frozen || columns.status) return flagOf(flag) ?? FREEZE_WORD.test(flag);
   // A freeze report may have nothing but the day that each freeze ends.
-  return frozenUntil !== null && frozenUntil >= values.place(row).today;
+  if (!columns.frozen)
+    return !columns.status && frozenUntil !== null && frozenUntil >= values.place(row).today;
+  const text = values.sheet.text(row, 'frozen');
+  const flag = FREEZE_WORD.test(text) || flagOf(text);
+  if (flag === undefined) values.blanked.add(row.number, 'bad_flag', text);
+  return flag ?? false;
 }
 
 function readMemberRow(values: RowValues, row: Row, person: Person, lastVisit: string | null): MemberRow {
@@ -55,7 +58,7 @@ export function readMemberRows(values: RowValues): { rows: MemberRow[]; unread: 
   const { sheet, skipped } = values;
   const rows: MemberRow[] = [];
   const unread = values.interpretation.misaligned.flatMap((row) => readPerson(sheet, row) ?? []);
-  for (const row of sheet.table.rows) {
+  for (const row of sheet.takeRows()) {
     const person = readPerson(sheet, row);
     const lastVisit = values.day(row, 'lastVisit');
     if (!person) {

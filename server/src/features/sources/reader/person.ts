@@ -14,12 +14,10 @@ const SUFFIX = /^(?:jr|sr|ii|iii|iv|md|phd|esq|inc|llc|ltd)\.?$/i;
 /** "Alder, Ana" reads "Ana Alder"; "Finn Fir, Jr." is in order already. */
 function inSpokenOrder(name: string): string {
   if (!name.includes(',')) return name;
-  const parts = name
-    .split(',')
-    .map((part) => part.trim())
-    .filter(Boolean);
-  const [last = '', ...given] = parts.filter((part) => !SUFFIX.test(part));
-  return [...given, last, ...parts.filter((part) => SUFFIX.test(part))].join(' ').trim();
+  const [last = '', ...others] = name.split(/ ?, ?/);
+  const suffix = others.findIndex((part) => SUFFIX.test(part));
+  const suffixes = suffix < 0 ? [] : others.splice(suffix, 1);
+  return others.concat(last, suffixes).join(' ').trim();
 }
 
 export function readPerson(sheet: Sheet, row: Row): Person | null {

@@ -1,7 +1,8 @@
 import type { Mapping, SourceKind } from '@bellwether/contract/sources/mapping';
 import { fileTypeFromBuffer } from 'file-type';
 import { readCsv } from './read-csv';
-import { readJsonPage, tableOfRecords } from './read-json';
+import { tableOfRecords } from './json-table';
+import { readJsonPage } from './read-json';
 import { readSheets, tableOfBestSheet } from './read-workbook';
 import { ExportError } from './export-error';
 import type { Table } from './table';
@@ -67,5 +68,9 @@ export async function openExport(
     return (kind, mapping) => readCsv(content.text, kind, savedHeadersOf(mapping), openingOnly);
   const texts = [content.text, ...others.map(decode)];
   return (kind, mapping) =>
-    tableOfRecords(texts.flatMap((text) => readJsonPage(text, kind, savedHeadersOf(mapping)).records));
+    tableOfRecords(
+      texts.flatMap((text) => readJsonPage(text, kind, savedHeadersOf(mapping)).records),
+      kind,
+      mapping,
+    );
 }

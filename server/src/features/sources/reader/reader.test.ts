@@ -81,6 +81,32 @@ describe('a file as people save it', () => {
     ]);
   });
 
+  test('a JSON record that lists its own payments or memberships gives a row for each', async () => {
+    const sale = (Id, ...amounts) => ({
+      Id,
+      SaleDate: '2027-01-05',
+      Tags: [1, 2],
+      Payments: amounts.map((Amount) => ({ Id: 9, Amount })),
+    });
+    const sales = await read('sales', JSON.stringify({ Sales: [sale(1, 10, 5), sale(2, 7)] }));
+    expect(sales.rows.map(({ saleId, amount }) => `${saleId}: ${amount}`)).toEqual(['1: 10', '1: 5', '2: 7']);
+    const members = await read(
+      'members',
+      JSON.stringify([{ id: 1, memberships: [{ status: 'expired' }, { status: 'active' }] }]),
+    );
+    expect(members.rows.map(({ listedAs }) => listedAs)).toEqual(['cancelled', 'member']);
+  });
+
+  test.each([
+    [[{ data: [{ id: 1 }, { id: 2 }] }], 2],
+    [{ data: [], filters: [{ id: 1, name: 'Active' }] }, 0],
+    [{ tags: [], roster: [{ id: 1 }] }, 1],
+  ])('%j has %i members', async (json, count) => {
+    expect(
+      (await read('members', JSON.stringify(json), { columns: { memberId: 'id', fullName: 'name' } })).rows,
+    ).toHaveLength(count);
+  });
+
   test('JSON rows are found among other lists, and dotted names describe the member', async () => {
     const visit = `{"id": 5, "class": {"name": "Flow"}, "instructor": {"first_name": "Kim", "last_name": "Lee"},
       "location": {"name": "Harbor Yoga"}, "client": {"id": 9007199254740993, "name": "Ana Alder"}, "date": "2027-01-05"}`;
@@ -198,6 +224,15 @@ describe('rows', () => {
       'Name,Status,Frozen\nAna,Active,Yes\nBen,Cancelled,Yes\nCora,Lapsed,No',
     );
     expect(rows.map(({ listedAs }) => listedAs)).toEqual(['frozen', 'cancelled', 'lapsed']);
+  });
+
+  test('a column headed Active holds yes or no, and a freeze flag that is neither is reported', async () => {
+    const { rows, blanked } = await read(
+      'members',
+      'Name,Active,Frozen\nAna,Yes,Yes (knee)\nBen,No,\nCora,true,maybe',
+    );
+    expect(rows.map(({ listedAs }) => listedAs)).toEqual(['frozen', 'cancelled', 'member']);
+    expect(blanked).toEqual([[4, 'bad_flag']]);
   });
 
   test('a refund is an amount or a yes', async () => {

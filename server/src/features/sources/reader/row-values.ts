@@ -1,5 +1,6 @@
 import type { Field, StatusMeaning } from '@bellwether/contract/sources/mapping';
 import { parseAmount } from './amounts';
+import { type Cell, textOf } from './cells';
 import { type Moment, parseMoment } from './dates';
 import type { Interpretation } from './interpret';
 import { ExportError } from './export-error';
@@ -16,6 +17,21 @@ export interface Place {
   today: string;
 }
 
+const MAX_REMEMBERED = 10_000;
+
+/** Days and prices repeat from row to row. */
+function remembering<Value>(parse: (cell: Cell | undefined) => Value): typeof parse {
+  const known = new Map<Cell | undefined, Value>();
+  return (cell) => {
+    let value = known.get(cell);
+    if (value === undefined) {
+      value = parse(cell);
+      if (known.size < MAX_REMEMBERED) known.set(cell, value);
+    }
+    return value;
+  };
+}
+
 /** Reads the typed values of rows, by what was decided for their file. */
 export class RowValues {
   readonly sheet: Sheet;
@@ -25,6 +41,13 @@ export class RowValues {
   private readonly meanings: Map<string, StatusMeaning | null>;
   private readonly places: Map<string, Place | undefined>;
   private readonly defaultPlace: Place;
+  private readonly momentOf = remembering((cell) =>
+    parseMoment(textOf(cell), this.interpretation.mapping.dateOrder ?? 'month_first'),
+  );
+  private readonly amountBy = {
+    point: remembering((cell) => parseAmount(cell, 'point')),
+    comma: remembering((cell) => parseAmount(cell, 'comma')),
+  };
 
   constructor(
     readonly interpretation: Interpretation,
@@ -58,7 +81,7 @@ export class RowValues {
   }
 
   moment(row: Row, field: Field): Moment | null | 'unreadable' {
-    return parseMoment(this.sheet.text(row, field), this.interpretation.mapping.dateOrder ?? 'month_first');
+    return this.momentOf(this.sheet.cell(row, field));
   }
 
   day(row: Row, field: Field): string | null | 'unreadable' {
@@ -67,9 +90,8 @@ export class RowValues {
   }
 
   amount(row: Row, field: Field): string | null | 'unreadable' {
-    return parseAmount(
+    return this.amountBy[this.interpretation.mapping.decimalMarks?.[field] ?? 'point'](
       this.sheet.cell(row, field),
-      this.interpretation.mapping.decimalMarks?.[field] ?? 'point',
     );
   }
 }

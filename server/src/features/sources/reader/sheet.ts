@@ -23,6 +23,12 @@ export class Sheet {
     );
   }
 
+  /** Hands each row over once and lets go of it, so that a large file's cells don't outlive their reading. */
+  *takeRows(): Generator<Row> {
+    const rows = this.table.rows.reverse();
+    for (let row = rows.pop(); row; row = rows.pop()) yield row;
+  }
+
   cell(row: Row, field: Field): Cell | undefined {
     const position = this.positions.get(field);
     return position === undefined ? undefined : row.cells[position];

@@ -1,6 +1,6 @@
 import type { Mapping, SeenStatus, SourceKind, StatusMeaning } from '@bellwether/contract/sources/mapping';
 import { MEANINGS_OF } from '@bellwether/contract/sources/rules';
-import { keyOf } from './cells';
+import { flagOf, keyOf } from './cells';
 import type { Sheet } from './sheet';
 
 function meaning(value: StatusMeaning, words: string): [string, StatusMeaning][] {
@@ -43,8 +43,13 @@ export function readStatuses(sheet: Sheet, kind: SourceKind, mapping: Mapping): 
   const answers = new Map(
     Object.entries(mapping.statuses ?? {}).filter(([, each]) => MEANINGS_OF[kind].includes(each)),
   );
+  const isActiveFlag = kind === 'members' && /(?:^|\.|is.?)active\??$/i.test(sheet.columns.status ?? '');
+  const known = (key: string): StatusMeaning | undefined => {
+    const flag = isActiveFlag ? flagOf(key) : undefined;
+    return flag === undefined ? KNOWN_STATUSES[kind].get(key) : flag ? 'member' : 'cancelled';
+  };
   return sheet.distinct('status').map((seen) => ({
     ...seen,
-    meaning: answers.get(seen.key) ?? KNOWN_STATUSES[kind].get(seen.key) ?? null,
+    meaning: answers.get(seen.key) ?? known(seen.key) ?? null,
   }));
 }

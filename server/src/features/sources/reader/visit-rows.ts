@@ -27,7 +27,7 @@ export function readVisitRows(values: RowValues): { rows: VisitRow[]; firstDay: 
   const { sheet, skipped } = values;
   const rows: VisitRow[] = [];
   let firstDay: string | null = null;
-  for (const row of sheet.table.rows) {
+  for (const row of sheet.takeRows()) {
     const person = readPerson(sheet, row);
     const day = values.day(row, 'date');
     const { locationId, today } = values.place(row);

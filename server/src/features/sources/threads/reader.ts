@@ -17,7 +17,7 @@ export class Reader {
 
   async run<Name extends TaskName>(name: Name, input: TaskInput<Name>): Promise<TaskOutput<Name>> {
     clearTimeout(this.idleTimer);
-    const thread = (this.thread ??= this.start({ resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB } }));
+    const thread = (this.thread ??= this.startThread());
     thread.postMessage({ name, input });
     const [reply] = (await once(thread, 'message', { signal: AbortSignal.timeout(MAX_TASK_MS) }).catch(
       (error: NodeJS.ErrnoException) => {
@@ -31,6 +31,14 @@ export class Reader {
     this.idleTimer = setTimeout(() => this.end(), IDLE_MS).unref();
     if ('problem' in reply) throw new Refusal(422, reply.problem);
     return reply.output;
+  }
+
+  private startThread(): Worker {
+    const thread = this.start({ resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB } });
+    // With no listener, a failure between two tasks would end the whole server.
+    return thread.on('error', () => {
+      if (this.thread === thread) this.end();
+    });
   }
 
   /** Gives the thread's memory back at once. */
