@@ -5,6 +5,7 @@ import { locationsScreens } from '@/app/locations/screens';
 import { moreScreens } from '@/app/more/screens';
 import { notificationsScreens } from '@/app/notifications/screens';
 import { sourcesScreens } from '@/app/sources/screens';
+import { scheduleScreens } from '@/app/schedule/screens';
 import type { NamedScreen } from '@/hooks/use-screens';
 import type { ScreenName } from '@/src/navigation';
 
@@ -16,6 +17,7 @@ const features = [
   membersScreens,
   moreScreens,
   notificationsScreens,
+  scheduleScreens,
   sourcesScreens,
 ];
 

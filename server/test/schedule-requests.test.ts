@@ -262,6 +262,22 @@ describe('time off', () => {
     expect(await ari.call(pickUpShift, { id: shift.id })).toMatchObject({ assigneeId: ari.id });
   });
 
+  test('is withdrawn at every location at once', async ({ company }) => {
+    const { server, harbor, northside } = company;
+    const ari = await server.addPerson('front_desk', [harbor, northside]);
+    const { id } = await ari.call(requests.requestTimeOff, {
+      locationId: harbor.id,
+      from: MONDAY,
+      to: MONDAY,
+      everywhere: true,
+    });
+    await ari.call(requests.cancelTimeOff, { id });
+    expect((await ari.call(requests.listTimeOff)).items).toMatchObject([
+      { state: 'cancelled' },
+      { state: 'cancelled' },
+    ]);
+  });
+
   test('keeps its reason from colleagues and from the audit log', async ({ company }) => {
     const { server, manager, desk, colleague } = company;
     await manager.call(requests.approveTimeOff, { id: (await askForDayOff(company)).id });

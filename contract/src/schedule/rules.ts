@@ -56,6 +56,10 @@ export function fallsInLeave(shift: ShiftTerms, { from, to }: Leave): boolean {
   return shift.day <= to && `${endDayOf(shift)}T${shift.endTime}` > `${from}T00:00`;
 }
 
+export function isAwayOn(day: string, leave: Leave[]): boolean {
+  return leave.some(({ from, to }) => from <= day && day <= to);
+}
+
 const minutesOf = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
 function startsDuring(inner: WeeklyHours, { weekday, start, end }: WeeklyHours): boolean {
@@ -64,7 +68,7 @@ function startsDuring(inner: WeeklyHours, { weekday, start, end }: WeeklyHours):
   return (offset + WEEK_MINUTES) % WEEK_MINUTES < length;
 }
 
-export function overlapWeekly(first: WeeklyHours, second: WeeklyHours): boolean {
+function overlapWeekly(first: WeeklyHours, second: WeeklyHours): boolean {
   return startsDuring(first, second) || startsDuring(second, first);
 }
 
@@ -74,6 +78,14 @@ export function weeklyObstacles({ jobs, unavailable }: Teammate, slot: Slot): Ob
   if (jobs.length > 0 && !jobs.some((job) => isSameJob(job, slot.role))) obstacles.push('other_job');
   if (unavailable.some((hours) => overlapWeekly(hours, slot))) obstacles.push('unavailable');
   return obstacles;
+}
+
+/** The same within a template, whose other slots may already have them. */
+export function slotObstacles(person: Teammate, slot: Slot, slots: Slot[]): Obstacle[] {
+  const isBusy = slots.some(
+    (other) => other !== slot && other.assigneeId === person.id && overlapWeekly(other, slot),
+  );
+  return isBusy ? ['busy', ...weeklyObstacles(person, slot)] : weeklyObstacles(person, slot);
 }
 
 /** A manager is only warned of the others. */

@@ -20,6 +20,14 @@ export function loadTimeOff(scope: Scope, id: string): Promise<TimeOffRow> {
   return selectTimeOff(scope).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 }
 
+/** This person's requests for these days, at every location. */
+export function loadSameLeave(scope: Scope, { userId, from, to }: TimeOffRow): Promise<TimeOffRow[]> {
+  return selectTimeOff(scope)
+    .where((row) => row.and({ userId, from, to }))
+    .orderBy('id')
+    .execute();
+}
+
 export function isAffectedBy(request: TimeOffRow, shift: Shift): boolean {
   return (
     shift.assigneeId === request.userId &&

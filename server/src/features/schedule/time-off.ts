@@ -8,7 +8,13 @@ import { findApprovers, lockPeople, lockScheduleOf, maySee } from './access';
 import { REQUESTS_PATH } from './notices';
 import { loadShiftsAhead } from './queries';
 import { releaseShifts } from './release-shifts';
-import { isAffectedBy, loadTimeOff, withAffectedShifts, type TimeOffRow } from './time-off-queries';
+import {
+  isAffectedBy,
+  loadSameLeave,
+  loadTimeOff,
+  withAffectedShifts,
+  type TimeOffRow,
+} from './time-off-queries';
 
 /** A decision goes to the requester, and what the requester does goes to the approvers. */
 async function tellOfTimeOff(
@@ -80,7 +86,13 @@ async function settle(
   state: 'approved' | 'denied' | 'cancelled',
 ): Promise<TimeOffRequest> {
   const after = { ...before, state };
-  await work.db.updateTable('timeOffRequests').set({ state }).where('id', '=', before.id).execute();
+  await work.db
+    .updateTable('timeOffRequests')
+    .set({ state })
+    .where('id', '=', before.id)
+    .where('state', '=', before.state)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => conflict('conflict'));
   work.record(`time_off_request.${state}`, { before, after });
   await tellOfTimeOff(work, location, after);
   return { ...after, affectedShifts: [] };
@@ -107,11 +119,18 @@ export async function decideTimeOff(
   return { ...decided, affectedShifts: released.filter((shift) => maySee(work.actor, shift)) };
 }
 
+/** One form filed it at each location, so withdrawing it anywhere withdraws it at them all. */
 export async function cancelTimeOff(work: Work, id: string): Promise<TimeOffRequest> {
-  const location = await lockScheduleOf(work, 'timeOffRequests', id);
   const request = await loadTimeOff(work, id);
+  work.authorize(request.locationId);
   if (request.userId !== work.actor.id) throw forbidden();
-  if (!isWithdrawable(request, location.today))
+  const { today } = await loadLocation(work, request.locationId);
+  if (!isWithdrawable(request, today))
     throw conflict(request.state === 'approved' ? 'time_off_begun' : 'time_off_settled');
-  return settle(work, location, request, 'cancelled');
+
+  for (const each of await loadSameLeave(work, request)) {
+    if (isWithdrawable(each, today))
+      await settle(work, await loadLocation(work, each.locationId), each, 'cancelled');
+  }
+  return { ...(await loadTimeOff(work, id)), affectedShifts: [] };
 }

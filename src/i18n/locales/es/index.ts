@@ -7,5 +7,6 @@ export { default as goals } from './goals.json';
 export { default as locations } from './locations.json';
 export { default as members } from './members.json';
 export { default as notifications } from './notifications.json';
+export { default as schedule } from './schedule.json';
 export { default as shell } from './shell.json';
 export { default as sources } from './sources.json';
