@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Pages } from '@/hooks/use-read';
 import { Button } from './button';
 import { EmptyState, type EmptyStateProps } from './empty-state';
+import { ListCell } from './list-cell';
 import { Loaded } from './loaded';
 import { PullToRefresh } from './refresh';
 
@@ -44,6 +45,7 @@ export function PagedList<Item extends { id: string | number }>({
       {(items) => (
         <FlashList
           data={items}
+          CellRendererComponent={ListCell}
           keyExtractor={(item) => String(item.id)}
           renderItem={({ item, index }) => renderItem(item, index)}
           onEndReached={handleEndReached}
