@@ -6,6 +6,7 @@ import { StyleSheet, type NativeScrollEvent, type NativeSyntheticEvent } from 'r
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
+import { ListCell } from '@/components/ui/list-cell';
 import { Stack } from '@/components/ui/stack';
 import { useOutbox } from '@/hooks/use-outbox';
 import { useOlderMessages, useReadReceipts } from '@/hooks/use-transcript';
@@ -75,6 +76,7 @@ export function MessageList({
       <FlashList
         ref={list}
         data={lines}
+        CellRendererComponent={ListCell}
         keyExtractor={keyOf}
         renderItem={({ item }) =>
           'message' in item ? (

@@ -6,6 +6,7 @@ import { countMembers, getMember, listContactLogs, listMembers } from '@bellweth
 import type { Member } from '@bellwether/contract/members/schemas';
 import type { Permission } from '@bellwether/contract/permissions';
 import { LOGINS, STUDIOS, type StudioKey } from '../seed/logins';
+import { serveChatFixtures } from './chat-fixtures';
 import { sampleUser, type InMemoryServer } from './in-memory-server';
 
 // Sample data for the in-memory server.
@@ -83,6 +84,7 @@ export function sampleDashboard(locationId: string): Dashboard {
 }
 
 export function serveFixtures({ answer }: InMemoryServer): void {
+  serveChatFixtures({ answer });
   answer(getMe, (_input, caller) => {
     const { role, studios } = LOGINS[caller];
     return {

@@ -2,7 +2,7 @@ import { sendMessage } from '@bellwether/contract/chat/events';
 import type { Message, NewMessage } from '@bellwether/contract/chat/schemas';
 import { logContact } from '@bellwether/contract/members/routes';
 import type { NewContactLog } from '@bellwether/contract/members/schemas';
-import type { QueryClient } from '@tanstack/react-query';
+import { notifyManager, type QueryClient } from '@tanstack/react-query';
 import type { Services } from '@/src/services/services';
 import { refreshQueries } from './refresh-queries';
 import { receiveMessage } from './transcripts';
@@ -31,6 +31,8 @@ export const outboxSenders = {
     { attachment, ...message }: QueuedMessage,
   ): Promise<void> {
     await receiveMessage(queryClient, await realtime.emit(sendMessage, message));
+    // Screens hear of a change in the cache a moment later, and the bubble would blink meanwhile.
+    await new Promise<void>(notifyManager.schedule);
   },
 };
 

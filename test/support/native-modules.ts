@@ -23,7 +23,7 @@ jest.mock('expo-linking', () => {
     useLinkingURL: getLinkingURL,
     createURL: (path: string) => `bellwether:/${path}`,
     openURL: jest.fn(),
-    openSettings: jest.fn(),
+    openSettings: jest.fn(async () => undefined),
   };
 });
 jest.mock('expo-notifications', () => ({
