@@ -47,6 +47,7 @@ test('two tabs both stay signed in as tokens expire, and sign out together', asy
   }
 
   await first.tab('More').click();
+  await first.screen.row('Profile').click();
   await first.screen.button('Sign out').click();
   await expect(second.screen.button('Sign in')).toBeVisible();
 });

@@ -26,3 +26,10 @@ export function useCan(access: Access, locationId?: string): boolean {
   const current = useCurrentLocation();
   return can(useMe(), access, locationId ?? current?.id);
 }
+
+export function useLocationNames(ids: string[]): string {
+  return useMe()
+    .locations.filter(({ id }) => ids.includes(id))
+    .map(({ name }) => name)
+    .join(', ');
+}

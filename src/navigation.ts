@@ -25,7 +25,13 @@ export interface ScreenEntry {
   parent?: ScreenName;
   tab?: { icon: IconName; order: number; Badge?: ComponentType };
   /** Lists it in its parent, More or Admin. Rows whose `order` is in the same hundred form a group. */
-  menu?: { icon: IconName; order: number; detail: ParseKeys; Badge?: ComponentType };
+  menu?: {
+    icon: IconName;
+    order: number;
+    detail: ParseKeys;
+    Badge?: ComponentType;
+    isNotForAdmins?: boolean;
+  };
   /** It only lists other screens, and is hidden when they all are. */
   isMenu?: boolean;
 }

@@ -2,7 +2,7 @@ import { refreshSession } from '@bellwether/contract/auth/routes';
 import { logContact } from '@bellwether/contract/members/routes';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ApiError, unreachable } from '@/src/api/api-error';
 import { setUpPhone, signInAs, tap } from './support/launch';
 
@@ -40,6 +40,7 @@ test('a queued log survives a restart and an expired session, and is never sent 
   expect(received).not.toHaveBeenCalled();
 
   await tap('More', 'tab');
+  await tap(/Profile/);
   await tap('Sign out');
   await signInAs('desk');
   await waitFor(() =>
@@ -65,7 +66,7 @@ test("a refused log says why, doesn't hold up the rest, and can be retried", asy
   await screen.findByText("Not sent. You don't have access");
   await letTimePass(60_000);
   await tap('Review');
-  await tap('Try again');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Try again' })[0]);
   await letTimePass(1000);
   expect(received.mock.calls.map(([log]) => log.outcome)).toEqual(['no_answer', 'declined', 'no_answer']);
 });
@@ -73,6 +74,7 @@ test("a refused log says why, doesn't hold up the rest, and can be retried", asy
 test('signing out with a log pending warns first, and then leaves nothing on the device', async () => {
   await queueOffline('Left message');
   await tap('More', 'tab');
+  await tap(/Profile/);
   await tap('Sign out');
   await screen.findByText('Sign out with unsent work?');
   await tap('Sign out');

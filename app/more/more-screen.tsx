@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SignOutButton } from '@/components/auth/sign-out-button';
 import { Menu } from '@/components/shell/menu';
 import { Screen } from '@/components/ui/screen';
 import { useCurrentLocation, useMe } from '@/hooks/use-me';
@@ -13,7 +12,6 @@ export default function MoreScreen(): ReactElement {
   return (
     <Screen title={t('shell.more')} subtitle={role ? `${name} · ${t(`common.roles.${role}`)}` : name}>
       <Menu parent="More" />
-      <SignOutButton />
     </Screen>
   );
 }

@@ -1,3 +1,9 @@
+import { filesScreens } from '@/app/files/screens';
+import { peopleScreens } from '@/app/people/screens';
+import { profileScreens } from '@/app/profile/screens';
+import { auditScreens } from '@/app/audit/screens';
+import { agreementsScreens } from '@/app/agreements/screens';
+import { accessRequestsScreens } from '@/app/access-requests/screens';
 import { chatScreens } from '@/app/chat/screens';
 import { dashboardScreens } from '@/app/dashboard/screens';
 import { membersScreens } from '@/app/members/screens';
@@ -15,6 +21,12 @@ const features = [
   dashboardScreens,
   locationsScreens,
   membersScreens,
+  accessRequestsScreens,
+  agreementsScreens,
+  auditScreens,
+  profileScreens,
+  peopleScreens,
+  filesScreens,
   moreScreens,
   notificationsScreens,
   scheduleScreens,

@@ -22,6 +22,6 @@ export const notificationsScreens: Screens = {
     title: 'notifications.settings',
     component: NotificationSettingsScreen,
     access: 'signed-in',
-    parent: 'More',
+    parent: 'Profile',
   },
 };

@@ -1,12 +1,12 @@
 import { signOut } from '@bellwether/contract/auth/routes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { ConfirmButton } from '@/components/ui/confirm';
 import { useServices } from '@/hooks/use-services';
-import { removeEntry, useOutboxStore } from '@/src/store/outbox';
-import { currentSession, forgetSession } from '@/src/store/session';
+import { leaveDevice } from '@/src/store/leave-device';
+import { useOutboxStore } from '@/src/store/outbox';
+import { currentSession } from '@/src/store/session';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
@@ -16,10 +16,8 @@ export function SignOutButton(): ReactElement {
   function handleSignOut(): void {
     const refreshToken = currentSession()?.refreshToken ?? '';
     // The device forgets the session even when the server can't be told.
-    void Promise.allSettled([api.call(signOut, { refreshToken }), ...unsent.map(removeEntry)]);
-    // Whoever signs in next starts at the beginning, not on this screen.
-    if (Platform.OS === 'web') window.history.replaceState(null, '', '/app/');
-    forgetSession();
+    void Promise.allSettled([api.call(signOut, { refreshToken })]);
+    leaveDevice();
   }
 
   const button = { kind: 'secondary', icon: 'log-out-outline', label: t('auth.sign_out') } as const;

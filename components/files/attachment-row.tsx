@@ -13,6 +13,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useSheet } from '@/hooks/use-sheet';
 import { useWrite } from '@/hooks/use-write';
 import { color, corner, size } from '@/src/theme';
+import { RenameSheet } from './rename-sheet';
 
 function Thumbnail({ attachment }: { attachment: Attachment }): ReactElement {
   const uri = useImageUri(attachment.thumbnailUrl);
@@ -31,15 +32,18 @@ function Thumbnail({ attachment }: { attachment: Attachment }): ReactElement {
 export function AttachmentRow({
   attachment,
   mayDelete,
+  mayRename,
 }: {
   attachment: Attachment;
   mayDelete?: boolean;
+  mayRename?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const download = useDownload();
   const remove = useWrite(deleteAttachment);
   const confirm = useSheet();
+  const rename = useSheet();
   const { id, fileName: name, sizeBytes, createdAt } = attachment;
   return (
     <>
@@ -53,16 +57,27 @@ export function AttachmentRow({
         leading={<Thumbnail attachment={attachment} />}
         actions={
           mayDelete && (
-            <IconButton
-              icon="trash-outline"
-              tone="muted"
-              label={t('files.delete', { name })}
-              onPress={confirm.open}
-            />
+            <>
+              {mayRename && (
+                <IconButton
+                  icon="create-outline"
+                  tone="muted"
+                  label={t('files.rename', { name })}
+                  onPress={rename.open}
+                />
+              )}
+              <IconButton
+                icon="trash-outline"
+                tone="muted"
+                label={t('files.delete', { name })}
+                onPress={confirm.open}
+              />
+            </>
           )
         }
         onPress={() => download.openFile(attachment)}
       />
+      {rename.isOpen && <RenameSheet attachment={attachment} onClose={rename.close} />}
       {confirm.isOpen && (
         <ConfirmSheet
           title={t('files.delete_title')}

@@ -20,6 +20,8 @@ import { useSheet } from '@/hooks/use-sheet';
 interface Among {
   locationId?: string;
   permission?: Permission;
+  /** For admins, adds those who have left. */
+  withFormer?: boolean;
 }
 
 interface PickerProps {

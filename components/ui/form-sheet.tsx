@@ -10,17 +10,32 @@ import { Sheet, type SheetProps } from './sheet';
 interface Props extends Omit<SheetProps, 'footer'> {
   form: Submittable;
   submitLabel?: string;
+  isDestructive?: boolean;
 }
 
 /** A form in a sheet: Enter submits it, and closing it asks before losing what was typed. */
-export function FormSheet({ form, submitLabel, onClose, children, ...sheet }: Props): ReactElement {
+export function FormSheet({
+  form,
+  submitLabel,
+  isDestructive,
+  onClose,
+  children,
+  ...sheet
+}: Props): ReactElement {
   const { t } = useTranslation();
   const discard = useSheet();
   return (
     <Sheet
       {...sheet}
       onClose={form.isDirty ? discard.open : onClose}
-      footer={<Button label={submitLabel ?? t('common.save')} isBusy={form.isSaving} onPress={form.submit} />}
+      footer={
+        <Button
+          kind={isDestructive ? 'danger' : 'primary'}
+          label={submitLabel ?? t('common.save')}
+          isBusy={form.isSaving}
+          onPress={form.submit}
+        />
+      }
     >
       <SubmitContext value={form.submit}>{children}</SubmitContext>
       {discard.isOpen && (

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { isStrayTap } from '@/src/utils/stray-tap';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
@@ -8,11 +9,12 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'>
 
 /** A button of any shape, which dims while it is pressed. */
 export function Tappable({ style, onPress, ...rest }: TappableProps): ReactElement {
+  const id = useId();
   return (
     <Pressable
       role="button"
       {...rest}
-      onPress={() => onPress?.()}
+      onPress={(event) => isStrayTap(id, event) || onPress?.()}
       style={({ pressed }) => [style, (pressed || rest.disabled) && styles.dimmed]}
     />
   );

@@ -1,3 +1,7 @@
+import { profileWording } from './profile/wording';
+import { auditWording } from './audit/wording';
+import { agreementsWording } from './agreements/wording';
+import { accessRequestsWording } from './access-requests/wording';
 import { authWording } from './auth/wording';
 import { chatWording } from './chat/wording';
 import { dashboardWording } from './dashboard/wording';
@@ -25,6 +29,10 @@ export const wordings = [
   peopleWording,
   sourcesWording,
   scheduleWording,
+  accessRequestsWording,
+  agreementsWording,
+  auditWording,
+  profileWording,
 ] as const;
 
 type English = (typeof wordings)[number]['en'];

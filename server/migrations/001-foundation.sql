@@ -138,6 +138,7 @@ create table audit_log (
   action text not null,
   entity_type text not null,
   entity_id text not null,
+  subject text,
   at timestamptz not null,
   diff jsonb not null
 );

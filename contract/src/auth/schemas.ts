@@ -30,8 +30,8 @@ export type MeToday = z.infer<typeof MeToday>;
 export const Session = z.object({ accessToken: z.string(), refreshToken: z.string(), user: User });
 export type Session = z.infer<typeof Session>;
 
-const Password = z.string().min(1).max(200);
-const NewPassword = z.string().min(10).max(200);
+export const Password = z.string().min(1).max(200);
+export const NewPassword = z.string().min(10).max(200);
 const Code = z.string().trim().min(1).max(200);
 
 export const Credentials = z.object({ email: Email, password: Password });

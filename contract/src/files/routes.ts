@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { ById, Done, Flag, pageOf, PageQuery, Search } from '../primitives';
 import type { Route } from '../route';
-import { Attachment, Owner } from './schemas';
+import { Attachment, FileName, Owner, Storage } from './schemas';
 
 export const uploadAttachment = {
   method: 'POST',
@@ -40,4 +40,35 @@ export const deleteAttachment = {
   url: '/attachments/:id',
   config: { access: 'staff' },
   schema: { summary: 'Delete a file and free its space', params: ById, response: { 200: Done } },
+} satisfies Route;
+
+export const renameAttachment = {
+  method: 'PATCH',
+  url: '/attachments/:id',
+  config: { access: 'staff' },
+  schema: {
+    summary: 'Rename a file',
+    params: ById,
+    body: z.object({ fileName: FileName }),
+    response: { 200: Attachment },
+  },
+} satisfies Route;
+
+export const getStorage = {
+  method: 'GET',
+  url: '/locations/:id/storage',
+  config: { access: 'documents.view', topics: ['attachment', 'location'] },
+  schema: { summary: "What a location's files use of its limit", params: ById, response: { 200: Storage } },
+} satisfies Route;
+
+export const clearChatFiles = {
+  method: 'POST',
+  url: '/locations/:id/storage/clear-chat-files',
+  config: { access: 'documents.manage' },
+  schema: {
+    summary: "Delete a location's chat files by age",
+    params: ById,
+    body: z.object({ olderThanDays: z.int().min(1).max(3650) }),
+    response: { 200: Storage },
+  },
 } satisfies Route;

@@ -46,3 +46,11 @@ export const UploadFields = z.object({
   fileName: FileName,
 });
 export type UploadFields = z.infer<typeof UploadFields>;
+
+export const Storage = z.object({
+  usedBytes: z.number(),
+  limitBytes: z.number(),
+  /** What uses the space, largest first. */
+  uses: z.array(z.object({ ownerType: OwnerType, usedBytes: z.number() })),
+});
+export type Storage = z.infer<typeof Storage>;

@@ -1,3 +1,4 @@
+import type { FieldChange } from '@bellwether/contract/audit/schemas';
 import type { AuditAction, EntityType } from '@bellwether/contract/wording';
 import { sql } from 'kysely';
 import { isDeepStrictEqual } from 'node:util';
@@ -16,20 +17,19 @@ export type Change = ({ before: Snapshot; after?: Snapshot } | { before?: Snapsh
   audience?: Audience;
 };
 
-type FieldChange = { before: unknown; after: unknown } | { hidden: true };
-
 export interface AuditEntry {
   locationId: string | null;
   userId: string | null;
   action: AuditAction;
   entityType: EntityType;
   entityId: string;
+  subject: string | null;
   diff: Record<string, FieldChange>;
 }
 
 // Entries can never be edited, so they name personal and secret fields without their values.
 const PRIVATE_FIELD =
-  /.name$|email|phone|password|secret|token|hash|headers|url$|body|text$|note|reason|description|agent/i;
+  /.name$|email|phone|password|secret|token|hash|headers|url$|body|text$|note|reason|description|parties|agent/i;
 const NAMED_PEOPLE: string[] = ['user', 'member', 'membership', 'invite', 'access_request'];
 
 /** Nested records, such as an assignee, keep their ids and lose their names. */
@@ -54,6 +54,19 @@ function diffOf(entityType: EntityType, change: Change): AuditEntry['diff'] {
   return diff;
 }
 
+/** What a reader knows the record by: its title, or else the id of the person it is about. */
+function subjectOf(entityType: EntityType, record: Snapshot | undefined): string | null {
+  if (entityType === 'user' || entityType === 'member') return String(record?.id);
+  const fields = [
+    'title',
+    ...(NAMED_PEOPLE.includes(entityType) ? [] : ['name']),
+    'memberId',
+    'assigneeId',
+    'userId',
+  ];
+  return fields.map((field) => record?.[field]).find((value) => typeof value === 'string') ?? null;
+}
+
 export function toAuditEntry(action: AuditAction, change: Change): AuditEntry {
   const record = change.after ?? change.before;
   const entityType = action.slice(0, action.indexOf('.')) as EntityType;
@@ -63,6 +76,7 @@ export function toAuditEntry(action: AuditAction, change: Change): AuditEntry {
     action,
     entityType,
     entityId: String(record?.id),
+    subject: subjectOf(entityType, record),
     diff: diffOf(entityType, change),
   };
 }
@@ -73,8 +87,8 @@ export function audienceOf({ locationId }: AuditEntry): Audience {
 
 export async function writeAuditEntries(db: Db, at: Date, entries: AuditEntry[]): Promise<void> {
   await sql`
-    insert into audit_log (at, location_id, user_id, action, entity_type, entity_id, diff)
+    insert into audit_log (at, location_id, user_id, action, entity_type, entity_id, subject, diff)
     select ${at}, entry.* from json_to_recordset(${JSON.stringify(entries)})
-      as entry("locationId" uuid, "userId" uuid, action text, "entityType" text, "entityId" text, diff jsonb)
+      as entry("locationId" uuid, "userId" uuid, action text, "entityType" text, "entityId" text, subject text, diff jsonb)
   `.execute(db);
 }

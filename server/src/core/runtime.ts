@@ -123,6 +123,8 @@ export interface Feature {
   onLeft?: (work: Writing, placement: Placement) => Promise<unknown>;
   /** Erases what the feature holds about a deleted account. */
   erase?: (work: Writing, userId: string) => Promise<unknown>;
+  /** For "Download my data": what was given to the caller, which `userColumns` alone doesn't make theirs to read. */
+  exportAssigned?: (reading: Reading) => Promise<Record<string, unknown[]>>;
   /** What account deletion does with each of its `table.column` that refers to a user. */
   userColumns?: Record<string, 'row deleted' | 'cleared' | 'kept' | 'kept, text erased'>;
 }

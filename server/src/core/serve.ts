@@ -29,7 +29,7 @@ export function serve<R extends Route>(route: R, handler: Handler<R, ScopeFor<R>
     handle(scope: Scope & Partial<Reading>, request, reply) {
       const input: { locationId?: unknown } = Object.assign(
         {},
-        request.query,
+        route.schema.querystring && request.query,
         route.schema.body && request.body,
         request.params,
       );

@@ -1,4 +1,8 @@
 import type { Feature } from '../core/runtime';
+import { accessRequests } from './access-requests';
+import { agreements } from './agreements';
+import { audit } from './audit';
+import { profile } from './profile';
 import { auth } from './auth';
 import { chat } from './chat';
 import { dashboard } from './dashboard';
@@ -14,6 +18,10 @@ import { system } from './system';
 
 // prettier-ignore
 export const features: Feature[] = [
+  accessRequests,
+  agreements,
+  audit,
+  profile,
   auth,
   chat,
   dashboard,

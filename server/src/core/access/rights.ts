@@ -46,3 +46,8 @@ export async function findHolders(
   const withAdmins = admins === 'always' || (admins === 'if nobody else' && staff.length === 0);
   return (withAdmins ? rows : staff).map((row) => row.userId);
 }
+
+/** Where someone who is not an admin holds a permission. */
+export function locationsWith({ grants }: Rights, permission: Permission): string[] {
+  return grants.filter((grant) => grant.permissions.includes(permission)).map((grant) => grant.locationId);
+}

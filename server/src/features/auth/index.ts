@@ -3,8 +3,9 @@ import { mailResetLink } from './reset-password';
 import { endpoints } from './routes';
 import { endSessionsOf } from './sessions';
 
-export { hashNewPassword } from './passwords';
-export { endSessionsOf, startSession } from './sessions';
+export { hashNewPassword, requireOwnPassword } from './passwords';
+export { loadUser } from './queries';
+export { endSession, endSessionsOf, startSession } from './sessions';
 
 export const auth: Feature = {
   endpoints,

@@ -20,7 +20,6 @@ export const mailResetLink: Job<{ email: string }> = {
       .select(['id', 'email', mailLanguage])
       .where('email', '=', email)
       .where('deactivatedAt', 'is', null)
-      .where('deletionRequestedAt', 'is', null)
       .executeTakeFirst();
     if (!user) return;
     const { code, codeHash } = newCode();

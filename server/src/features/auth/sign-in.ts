@@ -44,7 +44,6 @@ export async function signIn(
       .where('id', '=', user.id)
       .where('passwordHash', '=', user.passwordHash)
       .where('deactivatedAt', 'is', null)
-      .where('deletionRequestedAt', 'is', null)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(credentialsWrong);
     return startSession(work, user.id, exchange);

@@ -1,12 +1,15 @@
 import type { Feature } from '../../core/runtime';
 import { requireAccess } from '../../core/scope';
+import { sweepUploads } from './jobs';
 import { endpoints } from './routes';
 
 export { joinAttachments } from './join-attachments';
 export { removeAttachments } from './remove-attachments';
+export { shrinkPicture, THUMBNAIL_MIME } from './thumbnails';
 
 export const files: Feature = {
   endpoints,
+  jobs: [sweepUploads],
   attachmentOwners: {
     location: {
       async authorize({ actor }, locationId, use) {

@@ -7,6 +7,7 @@ import { serve, serveWrite } from '../../core/serve';
 import { authorizeOwner, loadAttachmentFor } from './access';
 import { removeAttachments } from './remove-attachments';
 import { sendAttachment } from './send-attachment';
+import { clearChatFiles, loadStorage } from './storage';
 import { uploadAttachment } from './upload-attachment';
 
 export const endpoints: Endpoint[] = [
@@ -20,6 +21,21 @@ export const endpoints: Endpoint[] = [
       .where((row) => row.and({ ownerType, ownerId, isJoined: true }));
     if (search) query = query.where(matchesSearch('fileName', search));
     return fetchPage(query, paging, ['createdAt', 'id'], 'desc');
+  }),
+  serve(routes.getStorage, (reading, { id }) => {
+    reading.authorize(id);
+    return loadStorage(reading, id);
+  }),
+  serveWrite(routes.clearChatFiles, (work, { id, olderThanDays }) => {
+    work.authorize(id);
+    return clearChatFiles(work, id, olderThanDays);
+  }),
+  serveWrite(routes.renameAttachment, async (work, { id, fileName }) => {
+    const before = await loadAttachmentFor(work, id, 'change');
+    await work.db.updateTable('attachments').set({ fileName }).where('id', '=', id).execute();
+    const after = { ...before, fileName };
+    work.record('attachment.renamed', { before, after, audience: 'company' });
+    return after;
   }),
   serveWrite(routes.deleteAttachment, async (work, { id }) => {
     await loadAttachmentFor(work, id, 'change');

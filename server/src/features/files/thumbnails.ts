@@ -1,8 +1,10 @@
+import { fileTypeFromStream } from 'file-type';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+import type { ResizeOptions } from 'sharp';
 import type { FileStore } from '../../ports/file-store';
 
-const EDGE_PIXELS = 640;
+const THUMBNAIL_SIZE: ResizeOptions = { width: 640, height: 640, fit: 'inside', withoutEnlargement: true };
 const READABLE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif', 'image/avif'];
 
 export const THUMBNAIL_MIME = 'image/webp';
@@ -11,22 +13,36 @@ export const thumbnailKey = (id: string): string => `${id}.thumbnail`;
 // Pictures take turns, since each is held whole in memory.
 let lastTurn: Promise<unknown> = Promise.resolve();
 
-async function shrink(files: FileStore, id: string): Promise<Buffer> {
+export async function detectMime(files: FileStore, key: string): Promise<string | undefined> {
+  const content = await files.read(key);
+  return (await fileTypeFromStream(content).finally(() => content.destroy()))?.mime;
+}
+
+/** A stored picture, upright, smaller and without its metadata; nothing if it can't be read as one. */
+export async function shrinkPicture(
+  files: FileStore,
+  key: string,
+  size: ResizeOptions,
+): Promise<Buffer | undefined> {
+  if (!READABLE_TYPES.includes((await detectMime(files, key)) ?? '')) return undefined;
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
-  return sharp(await buffer(await files.read(id)))
-    .rotate()
-    .resize(EDGE_PIXELS, EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-    .webp()
-    .toBuffer();
+  const turn = lastTurn
+    .then(async () =>
+      sharp(await buffer(await files.read(key)))
+        .rotate()
+        .resize(size)
+        .webp()
+        .toBuffer(),
+    )
+    .catch(() => undefined);
+  lastTurn = turn;
+  return turn;
 }
 
 /** Resolves to whether there is one. A picture that can't be read is still a file worth keeping. */
-export async function makeThumbnail(files: FileStore, id: string, detectedMime: string): Promise<boolean> {
-  if (!READABLE_TYPES.includes(detectedMime)) return false;
-  const turn = lastTurn.then(() => shrink(files, id)).catch(() => undefined);
-  lastTurn = turn;
-  const thumbnail = await turn;
+export async function makeThumbnail(files: FileStore, id: string): Promise<boolean> {
+  const thumbnail = await shrinkPicture(files, id, THUMBNAIL_SIZE);
   if (thumbnail) await files.write(thumbnailKey(id), Readable.from(thumbnail));
   return thumbnail !== undefined;
 }

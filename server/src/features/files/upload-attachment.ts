@@ -1,23 +1,15 @@
-import {
-  MAX_ATTACHMENT_BYTES,
-  MEGABYTE,
-  UploadFields,
-  type Attachment,
-} from '@bellwether/contract/files/schemas';
+import { MAX_ATTACHMENT_BYTES, UploadFields, type Attachment } from '@bellwether/contract/files/schemas';
 import type { FastifyRequest } from 'fastify';
-import { fileTypeFromStream } from 'file-type';
-import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
-import { lockByName } from '../../core/database/expressions';
 import { receiveUpload } from '../../core/http/receive-upload';
-import { invalid, parseOrRefuse, Refusal } from '../../core/refusal';
+import { invalid, parseOrRefuse } from '../../core/refusal';
 import type { Reading, Work } from '../../core/runtime';
 import { transact } from '../../core/transact';
 import type { FileStore } from '../../ports/file-store';
-import { loadLocation } from '../locations';
 import { authorizeOwner, ownerRules } from './access';
 import { removeStoredFile } from './remove-attachments';
-import { makeThumbnail } from './thumbnails';
+import { requireSpace } from './storage';
+import { detectMime, makeThumbnail } from './thumbnails';
 
 /** A file counts against its record's location or, where the record has none, the one that the uploader names. */
 async function chargedLocation(
@@ -31,22 +23,6 @@ async function chargedLocation(
   return locationId;
 }
 
-async function requireSpace(work: Work, locationId: string, sizeBytes: number): Promise<void> {
-  await lockByName(work.db, `storage ${locationId}`);
-  const { storageLimitMb } = await loadLocation(work, locationId);
-  const { usedBytes } = await work.db
-    .selectFrom('attachments')
-    .select(sql<number>`coalesce(sum(size_bytes), 0)`.as('usedBytes'))
-    .where('locationId', '=', locationId)
-    .executeTakeFirstOrThrow();
-  if (usedBytes + sizeBytes > storageLimitMb * MEGABYTE) throw new Refusal(413, { code: 'storage_full' });
-}
-
-async function detectMime(files: FileStore, id: string): Promise<string | undefined> {
-  const content = await files.read(id);
-  return (await fileTypeFromStream(content).finally(() => content.destroy()))?.mime;
-}
-
 export async function uploadAttachment(reading: Reading, request: FastifyRequest): Promise<Attachment> {
   const { files } = reading.runtime.ports;
   const id = randomUUID();
@@ -57,7 +33,7 @@ export async function uploadAttachment(reading: Reading, request: FastifyRequest
     const fields = parseOrRefuse(UploadFields, upload.fields);
     const locationId = await chargedLocation(reading, fields);
     const detectedMime = await detectMime(files, id);
-    const hasThumbnail = detectedMime !== undefined && (await makeThumbnail(files, id, detectedMime));
+    const hasThumbnail = await makeThumbnail(files, id);
     const isJoined = fields.ownerId !== undefined && !ownerRules(reading, fields.ownerType).joinsLater;
 
     return await transact(reading, async (work) => {

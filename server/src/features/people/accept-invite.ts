@@ -1,6 +1,5 @@
 import type { InviteAcceptance, Session } from '@bellwether/contract/auth/schemas';
 import type { Selectable } from 'kysely';
-import { loadRights } from '../../core/access/rights';
 import type { DB } from '../../core/database/generated-types';
 import { conflict, invalid } from '../../core/refusal';
 import type { Scope, Writing } from '../../core/runtime';
@@ -8,25 +7,25 @@ import { hashCode } from '../../core/secret-codes';
 import type { Exchange } from '../../core/serve';
 import { transact } from '../../core/transact';
 import { endSessionsOf, hashNewPassword, startSession } from '../auth';
-import { mayInvite } from './access';
+import { isInviteLive } from './access';
 import { addInvitedMemberships } from './add-membership';
 
 type InviteRow = Selectable<DB['invites']>;
 
-/** The live invites to the address that this code proves. One dies when its sender loses the right to send it. */
-async function lockLiveInvites({ db, now }: Scope, codeHash: string): Promise<InviteRow[]> {
+/** The live invites to the address that this code proves. */
+async function lockLiveInvites(scope: Scope, codeHash: string): Promise<InviteRow[]> {
+  const { db } = scope;
   const pending = await db
     .selectFrom('invites')
     .selectAll()
     .where('email', '=', db.selectFrom('invites').select('email').where('codeHash', '=', codeHash))
     .where('state', '=', 'pending')
-    .where('expiresAt', '>', now.toISOString())
     .orderBy('createdAt', 'desc')
     .forUpdate()
     .execute();
   const live: InviteRow[] = [];
   for (const invite of pending) {
-    if (!invite.invitedBy || mayInvite(await loadRights(db, invite.invitedBy), invite)) live.push(invite);
+    if (await isInviteLive(scope, invite)) live.push(invite);
   }
   return live;
 }

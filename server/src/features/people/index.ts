@@ -1,13 +1,19 @@
 import type { Feature } from '../../core/runtime';
+import { mailInvite } from './mail-invite';
 import { endpoints } from './routes';
-import { mailInvite } from './send-invite';
 
+export { requireMayGive } from './access';
 export { addMembership } from './add-membership';
-export { selectColleagues } from './queries';
+export { removeMemberships } from './remove-membership';
 export { issueAdminInvite } from './send-invite';
 
 export const people: Feature = {
   endpoints,
   jobs: [mailInvite],
+  erase: ({ db }, userId) =>
+    db
+      .deleteFrom('invites')
+      .where('email', '=', db.selectFrom('users').select('email').where('id', '=', userId))
+      .execute(),
   userColumns: { 'memberships.user_id': 'row deleted', 'invites.invited_by': 'kept' },
 };

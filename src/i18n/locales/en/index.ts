@@ -1,3 +1,6 @@
+export { default as access_requests } from './access-requests.json';
+export { default as agreements } from './agreements.json';
+export { default as audit } from './audit.json';
 export { default as auth } from './auth.json';
 export { default as chat } from './chat.json';
 export { default as common } from './common.json';
@@ -8,5 +11,8 @@ export { default as locations } from './locations.json';
 export { default as members } from './members.json';
 export { default as notifications } from './notifications.json';
 export { default as schedule } from './schedule.json';
+export { default as people } from './people.json';
+export { default as permissions } from './permissions.json';
+export { default as profile } from './profile.json';
 export { default as shell } from './shell.json';
 export { default as sources } from './sources.json';

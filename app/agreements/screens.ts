@@ -1,0 +1,21 @@
+import type { Screens } from '@/src/navigation';
+import AgreementsScreen from './agreements-screen';
+
+declare module '@/src/navigation' {
+  interface ScreenParams {
+    Agreements: undefined;
+    Agreement: { id: string };
+  }
+}
+
+const agreements = { title: 'agreements.title', component: AgreementsScreen, access: 'admin' } as const;
+
+export const agreementsScreens: Screens = {
+  Agreements: {
+    ...agreements,
+    path: 'admin/agreements',
+    parent: 'Admin',
+    menu: { icon: 'document-text', detail: 'agreements.menu_detail', order: 210 },
+  },
+  Agreement: { ...agreements, path: 'admin/agreements/:id', parent: 'Agreements' },
+};

@@ -1,0 +1,15 @@
+import * as routes from '@bellwether/contract/access-requests/routes';
+import type { Endpoint } from '../../core/runtime';
+import { serve, serveWrite } from '../../core/serve';
+import { approveAccess, denyAccess } from './decide-access';
+import { listAccessRequests, listLocationNames } from './queries';
+import { cancelAccessRequest, requestAccess } from './request-access';
+
+export const endpoints: Endpoint[] = [
+  serve(routes.listLocationNames, listLocationNames),
+  serve(routes.listAccessRequests, listAccessRequests),
+  serveWrite(routes.requestAccess, requestAccess),
+  serveWrite(routes.cancelAccessRequest, (work, { id }) => cancelAccessRequest(work, id)),
+  serveWrite(routes.approveAccess, (work, { id, role }) => approveAccess(work, id, role)),
+  serveWrite(routes.denyAccess, (work, { id }) => denyAccess(work, id)),
+];

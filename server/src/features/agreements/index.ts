@@ -1,0 +1,25 @@
+import * as routes from '@bellwether/contract/agreements/routes';
+import type { Feature } from '../../core/runtime';
+import { requireAccess } from '../../core/scope';
+import { serve, serveWrite } from '../../core/serve';
+import { listAgreements, loadAgreement } from './queries';
+import { createAgreement, deleteAgreement, updateAgreement } from './save-agreement';
+
+export const agreements: Feature = {
+  endpoints: [
+    serve(routes.listAgreements, listAgreements),
+    serve(routes.getAgreement, (reading, { id }) => loadAgreement(reading, id)),
+    serveWrite(routes.createAgreement, createAgreement),
+    serveWrite(routes.updateAgreement, (work, { id, ...changes }) => updateAgreement(work, id, changes)),
+    serveWrite(routes.deleteAgreement, (work, { id }) => deleteAgreement(work, id)),
+  ],
+  attachmentOwners: {
+    agreement: {
+      joinsLater: true,
+      async authorize({ actor }) {
+        requireAccess(actor, 'admin');
+        return { locationId: null };
+      },
+    },
+  },
+};
