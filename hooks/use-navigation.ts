@@ -33,7 +33,7 @@ export function useSelection(detail: ScreenName): Selection {
   return {
     selectedId: id,
     select: (chosen) =>
-      isWide ? navigation.setParams({ id: chosen }) : navigation.navigate(detail, { id: chosen }),
+      isWide ? navigation.setParams({ id: chosen }) : navigation.navigate<string>(detail, { id: chosen }),
     deselect: () =>
       name === detail && navigation.canGoBack()
         ? navigation.goBack()

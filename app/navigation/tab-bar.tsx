@@ -33,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               key={name}
               role="tab"
               aria-selected={name === litTab}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => navigation.navigate<string>(name)}
               style={[styles.tab, isWide && styles.wideTab]}
             >
               <View>

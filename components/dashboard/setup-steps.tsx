@@ -27,7 +27,7 @@ export function SetupSteps(): ReactElement | null {
   const start: Record<keyof Setup, () => void> = {
     location: sheet.open,
     data: () => navigation.navigate('Sources'),
-    team: () => navigation.navigate('Admin'),
+    team: () => navigation.navigate('People'),
     goal: () => navigation.navigate('Sales', { section: 'goals' }),
   };
 

@@ -3,6 +3,7 @@ import { seedChat } from './chat';
 import { seedGoals } from './goals';
 import { seedMembers } from './members';
 import { seedSchedule } from './schedule';
+import { seedPaperwork } from './paperwork';
 import { seedCompany, type SampleCompany } from './sample-company';
 import { seedSources } from './sources';
 
@@ -11,6 +12,7 @@ const featureSeeds = [
   seedMembers,
   seedSources,
   seedGoals,
+  seedPaperwork,
   seedSchedule,
   seedChat,
 ];

@@ -39,6 +39,7 @@ export const LOGINS = {
 
 export const TEAM = {
   ...LOGINS,
+  pat: { name: 'Pat Imani', email: 'pat@example.com', role: 'front_desk', studios: [] },
   ari: { name: 'Ari Cole', email: 'ari@example.com', role: 'front_desk', studios: ['harbor'] },
   noa: { name: 'Noa Benítez', email: 'noa@example.com', role: 'front_desk', studios: ['northside'] },
   remy: { name: 'Remy Adeyemi', email: 'remy@example.com', role: 'front_desk', studios: ['northside'] },

@@ -31,6 +31,14 @@ export function driveApp(page: Page) {
     alert: (words: Name) => page.getByRole('alert').filter({ hasText: words }),
     goTo: (path: string) => page.goto(`/app${path}`),
     setOffline: (isOffline: boolean) => page.context().setOffline(isOffline),
+    async pickFile(opener: Locator, file: File) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), opener.click()]);
+      await chooser.setFiles({
+        name: file.name,
+        mimeType: file.type,
+        buffer: Buffer.from(await file.arrayBuffer()),
+      });
+    },
     async switchLocation(name: string) {
       await header.button(/^Switch location/).click();
       await sheet.row(name).click();

@@ -8,14 +8,9 @@ import { issueAdminInvite } from '../src/features/people';
 import { createClient } from './support/client';
 import type { Company } from './support/company';
 import { test } from './support/fixtures';
+import { codeIn, mailedCode } from './support/people';
 
 const NEW_PASSWORD = 'tidy-otter-lantern';
-const codeIn = (text: string) => /code=(\w+)/.exec(text)![1];
-
-async function mailedCode({ server }: Company) {
-  await server.jobs.drain();
-  return codeIn(server.mailbox.at(-1)!.text);
-}
 
 const statusWith = async ({ server }: Company, accessToken: string) =>
   (await createClient(server.url, () => accessToken).request(auth.getMe)).status;

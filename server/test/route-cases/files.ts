@@ -14,5 +14,12 @@ export default [
   routeCase(routes.uploadAttachment, newDocument, { by: 'manager' }),
   routeCase(routes.listAttachments, documents),
   routeCase(routes.downloadAttachment, aDocument),
+  routeCase(
+    routes.renameAttachment,
+    async (company) => ({ ...(await aDocument(company)), fileName: 'night.txt' }),
+    { by: 'manager' },
+  ),
+  routeCase(routes.getStorage, ({ harbor }) => ({ id: harbor.id })),
+  routeCase(routes.clearChatFiles, ({ harbor }) => ({ id: harbor.id, olderThanDays: 30 })),
   routeCase(routes.deleteAttachment, aDocument, { by: 'manager' }),
 ];

@@ -4,6 +4,7 @@ import { endpoints } from './routes';
 
 export { requireMayGive } from './access';
 export { addMembership } from './add-membership';
+export { selectColleagues } from './queries';
 export { removeMemberships } from './remove-membership';
 export { issueAdminInvite } from './send-invite';
 

@@ -1,12 +1,10 @@
-import type { SelectQueryBuilder } from 'kysely';
-import { locationsWith } from '../../core/access/rights';
 import type * as routes from '@bellwether/contract/people/routes';
 import type { Membership, Person, Teammate } from '@bellwether/contract/people/schemas';
 import type { Page } from '@bellwether/contract/primitives';
 import type { Parsed } from '@bellwether/contract/route';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { locationsWith } from '../../core/access/rights';
 import { anyOf, matchesSearch } from '../../core/database/expressions';
-import type { DB } from '../../core/database/generated-types';
 import type { DB } from '../../core/database/generated-types';
 import { fetchPage } from '../../core/database/paging';
 import { notFound } from '../../core/refusal';
@@ -34,9 +32,10 @@ export function selectColleagues(
 
 export function listColleagues(
   reading: Reading,
-  { locationId, permission, search, ...paging }: ColleagueQuery,
+  { locationId, permission, withFormer, search, ...paging }: ColleagueQuery,
 ): Promise<Page<Person>> {
   let query = selectColleagues(reading, { locationId, permission });
+  if (withFormer && reading.actor.isAdmin) query = query.clearWhere();
   if (search) query = query.where(matchesSearch('name', search));
   return fetchPage(query, paging, ['name', 'id']);
 }

@@ -1,0 +1,38 @@
+import { aPhoto } from '../server/test/support/files';
+import { expect, test } from './support/fixtures';
+
+test('someone sets a photo, signs another device out, and changes language', async ({
+  company: { server, newcomer },
+  open,
+}) => {
+  const other = await open(server, newcomer);
+  const { screen, sheet, header, pickFile } = await open(server, newcomer, '/profile');
+  await pickFile(screen.row('Add a photo'), await aPhoto());
+  await expect(screen.locator('img')).toHaveJSProperty('naturalWidth', 256);
+
+  await screen.row('Signed-in devices').click();
+  await screen.button('Sign out').first().click();
+  await sheet.button('Sign out').click();
+  await expect(other.screen.button('Sign in')).toBeVisible();
+
+  await header.button('Back').click();
+  await screen.row('Language').click();
+  await sheet.row('Español').click();
+  await expect(screen.button('Eliminar mi cuenta')).toBeVisible();
+});
+
+test('an account is deleted with its password, unless it is the last admin', async ({
+  company: { server, admin, desk },
+  open,
+}) => {
+  for (const [person, outcome] of [
+    [admin, 'This is the last admin'],
+    [desk, 'Your account was deleted'],
+  ] as const) {
+    const { screen, sheet, alert } = await open(server, person, '/profile');
+    await screen.button('Delete my account').click();
+    await sheet.field('Password').fill(person.password);
+    await sheet.button('Delete my account').click();
+    await expect(alert(outcome)).toBeVisible();
+  }
+});
