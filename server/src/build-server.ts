@@ -54,7 +54,9 @@ export async function buildServer({ config, ports, logLevel }: ServerOptions): P
     jobs,
     listen: () => http.listen({ host: config.host, port: config.port }),
     async close() {
-      await Promise.all([http.close(), jobs.stop()]);
+      // A kept-alive connection that is busy just now would otherwise hold the server open for a minute more.
+      const idleSweep = setInterval(() => http.server.closeIdleConnections(), 100);
+      await Promise.all([http.close(), jobs.stop()]).finally(() => clearInterval(idleSweep));
       await io.of('/').adapter.close();
       await database.close();
     },
