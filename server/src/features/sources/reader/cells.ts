@@ -39,7 +39,7 @@ export function flagOf(text: string): boolean | undefined {
   const word = text
     .toLowerCase()
     .replace('í', 'i')
-    .replace(/^(yes|no)\b.*/, '$1');
+    .replace(/^yes\b.*/, 'yes');
   if (YES.has(word)) return true;
   return NO.has(word) ? false : undefined;
 }

@@ -235,6 +235,14 @@ describe('rows', () => {
     expect(blanked).toEqual([[4, 'bad_flag']]);
   });
 
+  test('any mark under No-show but a no means that they didn’t come', async () => {
+    const { rows } = await read(
+      'visits',
+      'Name,Date,No-show\nAna,2027-01-02,No show\nBen,2027-01-02,x\nCora,2027-01-02,No\nDan,2027-01-02,',
+    );
+    expect(rows.map(({ person }) => person.name)).toEqual(['Cora', 'Dan']);
+  });
+
   test('a refund is an amount or a yes', async () => {
     const { rows } = await read(
       'sales',
