@@ -12,7 +12,7 @@ import { nameSourceAfter } from '@/src/utils/name-source';
 import { toExportForm, useImport } from './use-import';
 import { useServices } from './use-services';
 
-export type UploadState =
+type UploadState =
   | { step: 'waiting' | 'left_out' }
   | { step: 'working'; sourceId?: string; sentShare: number }
   | { step: 'review'; source: Source; isNew: boolean; finish: (result: Import | null) => void }

@@ -40,7 +40,7 @@ function parseAnswers(field: unknown): unknown {
 export async function receiveExport<Result>(
   request: FastifyRequest,
   way: 'upload' | 'push',
-  use: (delivery: Delivery) => Promise<Result>,
+  handle: (delivery: Delivery) => Promise<Result>,
 ): Promise<Result> {
   const directory = await mkdtemp(join(tmpdir(), 'bellwether-export-'));
   const path = join(directory, 'content');
@@ -51,7 +51,7 @@ export async function receiveExport<Result>(
         : await receiveUpload(request, MAX_EXPORT_BYTES, (content) => spool(content, path));
     // Only a person answers, so a push token can neither change the mapping nor confirm a warning.
     const answers = way === 'push' ? {} : parseAnswers(fields.answers);
-    return await use({
+    return await handle({
       way,
       sizeBytes,
       loadPages: async () => [await readFile(path)],

@@ -1,4 +1,4 @@
-import type { DateOrder, Field, Mapping, Question } from '@bellwether/contract/sources/mapping';
+import type { DateOrder, Mapping, Question } from '@bellwether/contract/sources/mapping';
 import { AMOUNT_FIELDS, DATE_FIELDS } from '@bellwether/contract/sources/rules';
 import { decimalMarkOf } from './amounts';
 import { type Cell, textOf } from './cells';

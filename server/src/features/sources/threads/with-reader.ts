@@ -10,10 +10,10 @@ class Lane {
 
   constructor(private readonly free: Reader[]) {}
 
-  async lend<Result>(use: (reader: Reader) => Promise<Result>): Promise<Result> {
+  async lend<Result>(borrow: (reader: Reader) => Promise<Result>): Promise<Result> {
     const reader = this.free.pop() ?? (await new Promise<Reader>((resolve) => this.waiting.push(resolve)));
     try {
-      return await use(reader);
+      return await borrow(reader);
     } finally {
       const next = this.waiting.shift();
       if (next) next(reader);
@@ -32,11 +32,11 @@ let lanes: { small: Lane; large: Lane } | undefined;
 export function withReader<Result>(
   runtime: Runtime,
   sizeBytes: number,
-  use: (reader: Reader) => Promise<Result>,
+  borrow: (reader: Reader) => Promise<Result>,
 ): Promise<Result> {
   const laneOf = (length: number): Lane =>
     new Lane(Array.from({ length }, () => new Reader(runtime.ports.startReaderThread)));
   lanes ??= { small: laneOf(READERS_FOR_SMALL), large: laneOf(1) };
-  if (sizeBytes < LARGE_BYTES) return lanes.small.lend(use);
-  return lanes.large.lend((reader) => use(reader).finally(() => reader.end()));
+  if (sizeBytes < LARGE_BYTES) return lanes.small.lend(borrow);
+  return lanes.large.lend((reader) => borrow(reader).finally(() => reader.end()));
 }
