@@ -5,10 +5,12 @@ import { SourceList } from '@/components/sources/source-list';
 import { SplitView } from '@/components/ui/split-view';
 import { useCurrentLocation } from '@/hooks/use-me';
 import { useSelection } from '@/hooks/use-navigation';
+import { useOnLocationSwitch } from '@/hooks/use-on-location-switch';
 
 export default function SourcesScreen(): ReactElement {
   const { t } = useTranslation();
-  const { selectedId } = useSelection('Source');
+  const { selectedId, deselect } = useSelection('Source');
+  useOnLocationSwitch(deselect);
   const locationId = useCurrentLocation()?.id;
   return (
     <SplitView

@@ -80,7 +80,8 @@ export async function savePeople(work: Writing, saving: Saving, plan: PeoplePlan
   progress.startSaving(
     ...changes.newcomers.map(({ batches }) => batches),
     changes.changedMembers,
-    changes.knowledge,
+    changes.newKnowledge,
+    changes.changedKnowledge,
     plan.visits,
   );
   const listChangesHands = fed.some(

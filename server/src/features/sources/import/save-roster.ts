@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Writing } from '../../../core/runtime';
 import { addMembers, FACT_COLUMNS } from '../../members';
 import { KNOWLEDGE_LAYOUT, MEMBER_LAYOUT } from '../plan/batches';
-import type { RosterChanges } from '../plan/roster';
+import type { RosterChanges } from '../plan/change-list';
 import type { Progress } from './progress';
 import { rowsIn } from './rows-in';
 
@@ -30,11 +30,16 @@ export async function saveRoster(
       from ${factsIn(batch)} where members.id = facts.id
     `.execute(db),
   );
-  await progress.save(changes.knowledge, (batch) =>
+  await progress.save(changes.newKnowledge, (batch) =>
     sql`
       insert into source_members (source_id, member_id, knowledge)
       select ${sourceId}, learned.* from ${rowsIn(batch, KNOWLEDGE_LAYOUT)} learned
-      on conflict (member_id, source_id) do update set knowledge = excluded.knowledge
+    `.execute(db),
+  );
+  await progress.save(changes.changedKnowledge, (batch) =>
+    sql`
+      update source_members set knowledge = learned.knowledge from ${rowsIn(batch, KNOWLEDGE_LAYOUT)} learned
+      where source_members.member_id = learned.member_id and source_id = ${sourceId}
     `.execute(db),
   );
 }

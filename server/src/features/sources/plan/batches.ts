@@ -4,17 +4,27 @@
 const BATCH_ROWS = 5000;
 
 /** The SQL type of each of a row's fields, in the order of a line. */
-export type Layout<Row> = { [Field in keyof Row]?: string };
+type Layout<Row> = { [Field in keyof Row]?: string };
 
 /** Each batch is small enough for the main thread to pass on without a pause. */
-export function toBatches<Row>(rows: Row[], layout: Layout<Row>): string[] {
-  const fields = Object.keys(layout) as (keyof Row)[];
-  return Array.from({ length: Math.ceil(rows.length / BATCH_ROWS) }, (_, index) =>
-    rows
-      .slice(index * BATCH_ROWS, (index + 1) * BATCH_ROWS)
-      .map((row) => fields.map((field) => row[field]).join('\t'))
-      .join('\n'),
-  );
+export class Batches<Row> {
+  private readonly fields: (keyof Row)[];
+  private readonly full: string[] = [];
+  private lines: string[] = [];
+
+  constructor(layout: Layout<Row>) {
+    this.fields = Object.keys(layout) as (keyof Row)[];
+  }
+
+  add(row: Row): void {
+    if (this.lines.push(this.fields.map((field) => row[field]).join('\t')) === BATCH_ROWS) this.finish();
+  }
+
+  finish(): string[] {
+    if (this.lines.length > 0) this.full.push(this.lines.join('\n'));
+    this.lines = [];
+    return this.full;
+  }
 }
 
 export const MEMBER_LAYOUT = {

@@ -3,11 +3,12 @@ import { textOf } from '../reader/cells';
 import { interpret, type Interpretation, type ReadingOptions } from '../reader/interpret';
 import { openExport } from '../reader/read-table';
 import { RowValues } from '../reader/row-values';
+import type { RosterChanges } from './change-list';
 import { planMembers } from './plan-members';
 import { planSales } from './plan-sales';
 import type { Plan } from './plan-types';
 import { planVisits } from './plan-visits';
-import { Roster, type RosterChanges } from './roster';
+import { Roster } from './roster';
 import type { StoredRoster } from './roster-types';
 
 const MAX_STATUSES_SHOWN = 100;

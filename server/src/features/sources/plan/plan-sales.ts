@@ -1,11 +1,13 @@
 import type { Way } from '@bellwether/contract/sources/imports';
 import type { RowValues } from '../reader/row-values';
-import { readSaleRows } from '../reader/sale-rows';
-import { SALE_LAYOUT, toBatches } from './batches';
+import { readSaleRows, type SaleRow } from '../reader/sale-rows';
+import { Batches, SALE_LAYOUT } from './batches';
 import { type SalesPlan, SAMPLE_ROWS } from './plan-types';
 
 export function planSales(values: RowValues, way: Way): SalesPlan {
   const { rows, span, saleIds } = readSaleRows(values, way === 'push');
+  const sales = new Batches<SaleRow>(SALE_LAYOUT);
+  for (const row of rows) sales.add(row);
   return {
     kind: 'sales',
     locationIds: [...new Set(rows.map(({ locationId }) => locationId))],
@@ -13,7 +15,7 @@ export function planSales(values: RowValues, way: Way): SalesPlan {
       row,
       values: { date: day, amount, refunded: Number(refunded) ? refunded : null, saleId },
     })),
-    sales: toBatches(rows, SALE_LAYOUT),
+    sales: sales.finish(),
     span,
     saleIds: way === 'push' ? saleIds : null,
   };

@@ -1,6 +1,6 @@
 import type { SampleRow, Warning } from '@bellwether/contract/sources/imports';
 import type { SaleRows } from '../reader/sale-rows';
-import type { RosterChanges } from './roster';
+import type { RosterChanges } from './change-list';
 
 export const SAMPLE_ROWS = 3;
 

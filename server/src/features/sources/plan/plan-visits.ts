@@ -2,7 +2,7 @@ import type { SampleRow } from '@bellwether/contract/sources/imports';
 import { labelOf, type Person } from '../reader/person';
 import type { RowValues } from '../reader/row-values';
 import { readVisitRows, type VisitRow } from '../reader/visit-rows';
-import { toBatches, VISIT_LAYOUT } from './batches';
+import { Batches, VISIT_LAYOUT } from './batches';
 import { groupByPerson, type PersonRows } from './group-by-person';
 import { type PeoplePlan, SAMPLE_ROWS } from './plan-types';
 import type { Roster } from './roster';
@@ -48,7 +48,7 @@ export function planVisits(values: RowValues, roster: Roster): PeoplePlan {
   const hasStudioColumn = Boolean(values.sheet.columns.studio);
   const isOwn = ({ locationId }: VisitRow): boolean => locationId !== null || !hasStudioColumn;
   const locationIds = new Set(rows.flatMap(({ locationId }) => locationId ?? []));
-  const visits: { memberId: string; day: string; studioId: string | null }[] = [];
+  const visits = new Batches(VISIT_LAYOUT);
   const strangers = new Map<VisitRow, 'ambiguous_person' | 'matched_nobody'>();
 
   for (const group of groupByPerson(rows, roster)) {
@@ -67,7 +67,7 @@ export function planVisits(values: RowValues, roster: Roster): PeoplePlan {
         latestFirst.map((row) => row.person),
       );
       roster.noteVisit(member, latestFirst[0]?.day ?? null);
-      for (const [day, studioId] of days) visits.push({ memberId: member.facts.id, day, studioId });
+      for (const [day, studioId] of days) visits.add({ memberId: member.facts.id, day, studioId });
       if (!hasStudioColumn) locationIds.add(member.facts.locationId);
     }
   }
@@ -93,7 +93,7 @@ export function planVisits(values: RowValues, roster: Roster): PeoplePlan {
     changes: roster.changes(),
     warnings: unmatched * 2 > own.length ? [{ type: 'unmatched_visits', unmatched, visits: own.length }] : [],
     membersListOf: [],
-    visits: toBatches(visits, VISIT_LAYOUT),
+    visits: visits.finish(),
     visitsFrom: firstDay,
     unmatchedVisits: unmatched,
   };

@@ -1,33 +1,17 @@
 import { shiftDay } from '@bellwether/contract/days';
 import { isSameIdentity, signatureOf } from '../people/match-people';
 import type { Person } from '../reader/person';
-import { KNOWLEDGE_LAYOUT, MEMBER_LAYOUT, toBatches } from './batches';
+import { ChangeList, type MemberState, type RosterChanges } from './change-list';
 import { combineSources } from './combine-sources';
-import type { KnownMember, Knowledge, MemberFacts, RosterStudio, StoredRoster } from './roster-types';
-import { packKnowledge, readStoredMember } from './stored-members';
-
-/** The rows to write, in batches. Whoever is unchanged is in none. */
-export interface RosterChanges {
-  newcomers: { studio: RosterStudio; batches: string[]; haveVisited: boolean }[];
-  changedMembers: string[];
-  knowledge: string[];
-  newMemberCount: number;
-  /** For each location where a member changed, how many of them became cancelled. */
-  cancellations: Map<string, number>;
-}
-
-function isSame<Flat extends object>(a: Flat | null, b: Flat | null): boolean {
-  if (!a || !b) return a === b;
-  for (const field in a) if (a[field] !== b[field]) return false;
-  return true;
-}
+import type { KnownMember, Knowledge, RosterStudio, StoredRoster } from './roster-types';
+import { readStoredMember } from './stored-members';
 
 /** The members at a source's locations, as one import changes them. */
 export class Roster {
   readonly members = new Map<string, KnownMember>();
   readonly studios: Map<string, RosterStudio>;
   readonly sources: Map<string, StoredRoster['sources'][number]>;
-  private readonly stored = new Map<string, { facts: MemberFacts; knowledge?: Knowledge }>();
+  private readonly stored = new Map<string, MemberState>();
 
   constructor(
     { studios, sources, memberLists }: StoredRoster,
@@ -87,52 +71,19 @@ export class Roster {
         { sources, membersListId, yearAgo: shiftDay(today, -365) },
       ]),
     );
-    const added = new Map(
-      [...this.studios].map(([id, studio]) => [id, { studio, members: [] as MemberFacts[] }]),
-    );
-    const changed: MemberFacts[] = [];
-    const learned: { memberId: string; knowledge: string }[] = [];
-    const cancellations = new Map<string, number>();
-    const count = (locationId: string, cancelled: boolean): unknown =>
-      cancellations.set(locationId, (cancellations.get(locationId) ?? 0) + Number(cancelled));
-
-    for (const [memberId, member] of this.members) {
-      const around = surroundings.get(member.facts.locationId);
-      if (!around) continue;
-      const before = this.stored.get(memberId);
-      // Visits change only those who came, and those whom no list keeps.
-      const isUntouched = member.bySource[sourceId] === before?.knowledge;
-      if (isUntouched && around.membersListId && sources.get(sourceId)?.kind === 'visits') continue;
-      const facts = combineSources(member, around);
-      if (!before || !isSame(facts, before.facts)) {
-        (before ? changed : added.get(facts.locationId)?.members)?.push(facts);
-        count(facts.locationId, false);
-        if (before)
-          count(
-            before.facts.locationId,
-            facts.standing === 'cancelled' && before.facts.standing !== 'cancelled',
-          );
-      }
-
-      const [knowledge, known] = [member.bySource[sourceId], before?.knowledge];
-      const isKnown =
-        knowledge &&
-        known &&
-        isSame(knowledge.person, known.person) &&
-        isSame(knowledge.listing, known.listing) &&
-        knowledge.aliases.length === known.aliases.length;
-      if (knowledge && !isKnown) learned.push({ memberId, knowledge: packKnowledge(knowledge) });
+    const changes = new ChangeList();
+    for (const [id, member] of this.members) {
+      const [around, studio] = [
+        surroundings.get(member.facts.locationId),
+        this.studios.get(member.facts.locationId),
+      ];
+      if (!around || !studio) continue;
+      const [before, knowledge] = [this.stored.get(id), member.bySource[sourceId]];
+      // Where a list keeps the members, visits change only those who came.
+      if (knowledge === before?.knowledge && around.membersListId && sources.get(sourceId)?.kind === 'visits')
+        continue;
+      changes.note(studio, before, { facts: combineSources(member, around), knowledge });
     }
-    return {
-      newcomers: [...added.values()].map(({ studio, members }) => ({
-        studio,
-        batches: toBatches(members, MEMBER_LAYOUT),
-        haveVisited: members.some(({ lastVisit }) => lastVisit),
-      })),
-      changedMembers: toBatches(changed, MEMBER_LAYOUT),
-      knowledge: toBatches(learned, KNOWLEDGE_LAYOUT),
-      newMemberCount: this.members.size - this.stored.size,
-      cancellations,
-    };
+    return changes.finish();
   }
 }

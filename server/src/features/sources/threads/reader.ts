@@ -5,6 +5,7 @@ import type { StartReaderThread } from '../../../ports/reader-thread';
 import type { TaskInput, TaskName, TaskOutput, TaskReply } from './tasks';
 
 const MAX_HEAP_MB = 1024;
+const MAX_YOUNG_MB = 24;
 const MAX_TASK_MS = 120_000;
 const IDLE_MS = 30_000;
 
@@ -34,7 +35,9 @@ export class Reader {
   }
 
   private startThread(): Worker {
-    const thread = this.start({ resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB } });
+    const thread = this.start({
+      resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB, maxYoungGenerationSizeMb: MAX_YOUNG_MB },
+    });
     // With no listener, a failure between two tasks would end the whole server.
     return thread.on('error', () => {
       if (this.thread === thread) this.end();
