@@ -1,9 +1,8 @@
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardProvider } from '@/components/ui/keyboard';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Toasts } from '@/components/ui/toasts';
 import { ServicesContext } from '@/hooks/use-services';
@@ -26,7 +25,7 @@ export function App({ services }: { services: Services }): ReactElement {
   }, []);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <View style={styles.root}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={services}>{isRestored && <Entrance />}</ServicesContext>
@@ -34,7 +33,7 @@ export function App({ services }: { services: Services }): ReactElement {
           <Toasts />
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

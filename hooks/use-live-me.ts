@@ -39,7 +39,9 @@ export function useLiveMe(): UseQueryResult<Me> {
     previous.current = me;
     if (!before || !me) return;
     if (hasLostAccess(before, me))
-      void client.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== getMe.url });
+      void client.resetQueries({
+        predicate: ({ queryKey }) => queryKey[0] !== getMe.url && queryKey[0] !== 'screen',
+      });
     else if (isNewDay(before, me)) void refreshQueries(client);
   }, [client, me]);
 

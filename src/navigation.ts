@@ -16,7 +16,8 @@ export interface ScreenEntry {
   /** Its address, after `/app/` or `bellwether://`. */
   path: string;
   title: ParseKeys;
-  component: ComponentType;
+  /** In a browser, each screen's code is a file of its own. */
+  load: () => Promise<{ default: ComponentType }>;
   /** Checked at the current location; of several, any will do. `newcomer` is for people with no membership alone. */
   access: Access | Access[] | 'newcomer';
   /** It isn't about the current location, so access at any will do. */

@@ -1,7 +1,5 @@
 import { WaitingRequestsBadge } from '@/components/access-requests/access-request-list';
 import type { Screens } from '@/src/navigation';
-import AccessRequestsScreen from './access-requests-screen';
-import RequestAccessScreen from './request-access-screen';
 
 declare module '@/src/navigation' {
   interface ScreenParams {
@@ -14,14 +12,14 @@ export const accessRequestsScreens: Screens = {
   RequestAccess: {
     path: 'request-access',
     title: 'access_requests.request',
-    component: RequestAccessScreen,
+    load: () => import('./request-access-screen'),
     access: 'newcomer',
     tab: { icon: 'key', order: 0 },
   },
   AccessRequests: {
     path: 'admin/access-requests',
     title: 'access_requests.title',
-    component: AccessRequestsScreen,
+    load: () => import('./access-requests-screen'),
     access: 'access_requests.approve',
     spansLocations: true,
     parent: 'Admin',

@@ -1,5 +1,4 @@
 import type { Screens } from '@/src/navigation';
-import AgreementsScreen from './agreements-screen';
 
 declare module '@/src/navigation' {
   interface ScreenParams {
@@ -8,7 +7,11 @@ declare module '@/src/navigation' {
   }
 }
 
-const agreements = { title: 'agreements.title', component: AgreementsScreen, access: 'admin' } as const;
+const agreements = {
+  title: 'agreements.title',
+  load: () => import('./agreements-screen'),
+  access: 'admin',
+} as const;
 
 export const agreementsScreens: Screens = {
   Agreements: {

@@ -1,5 +1,4 @@
 import type { Screens } from '@/src/navigation';
-import AuditScreen from './audit-screen';
 
 declare module '@/src/navigation' {
   interface ScreenParams {
@@ -11,7 +10,7 @@ export const auditScreens: Screens = {
   Audit: {
     path: 'admin/audit',
     title: 'audit.title',
-    component: AuditScreen,
+    load: () => import('./audit-screen'),
     access: 'audit.view',
     spansLocations: true,
     parent: 'Admin',

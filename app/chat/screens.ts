@@ -1,6 +1,5 @@
 import { UnreadBadge } from '@/components/chat/unread-badge';
 import type { Screens } from '@/src/navigation';
-import ChatScreen from './chat-screen';
 
 declare module '@/src/navigation' {
   interface ScreenParams {
@@ -12,7 +11,7 @@ declare module '@/src/navigation' {
 
 const chat = {
   title: 'chat.title',
-  component: ChatScreen,
+  load: () => import('./chat-screen'),
   access: 'chat.use',
   spansLocations: true,
 } as const;

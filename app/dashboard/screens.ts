@@ -1,5 +1,4 @@
 import type { Screens } from '@/src/navigation';
-import DashboardScreen from './dashboard-screen';
 
 declare module '@/src/navigation' {
   interface ScreenParams {
@@ -11,7 +10,7 @@ export const dashboardScreens: Screens = {
   Dashboard: {
     path: 'dashboard',
     title: 'dashboard.title',
-    component: DashboardScreen,
+    load: () => import('./dashboard-screen'),
     access: 'dashboard.view',
     tab: { icon: 'speedometer', order: 1 },
   },

@@ -1,5 +1,4 @@
 import type { Screens } from '@/src/navigation';
-import DocumentsScreen from './documents-screen';
 
 declare module '@/src/navigation' {
   interface ScreenParams {
@@ -11,7 +10,7 @@ export const filesScreens: Screens = {
   Documents: {
     path: 'supplies/documents',
     title: 'files.owners.location',
-    component: DocumentsScreen,
+    load: () => import('./documents-screen'),
     access: 'documents.view',
     parent: 'More',
     menu: { icon: 'folder', detail: 'files.no_documents_message', order: 140 },

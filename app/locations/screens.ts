@@ -1,5 +1,4 @@
 import type { Screens } from '@/src/navigation';
-import LocationsScreen from './locations-screen';
 
 declare module '@/src/navigation' {
   interface ScreenParams {
@@ -8,7 +7,11 @@ declare module '@/src/navigation' {
   }
 }
 
-const locations = { title: 'locations.title', component: LocationsScreen, access: 'admin' } as const;
+const locations = {
+  title: 'locations.title',
+  load: () => import('./locations-screen'),
+  access: 'admin',
+} as const;
 
 export const locationsScreens: Screens = {
   Locations: {

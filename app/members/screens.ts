@@ -1,6 +1,5 @@
 import type { SalesSection } from '@/components/members/sales-tabs';
 import type { Screens } from '@/src/navigation';
-import SalesScreen from './sales-screen';
 
 declare module '@/src/navigation' {
   interface ScreenParams {
@@ -13,14 +12,14 @@ export const membersScreens: Screens = {
   Sales: {
     path: 'sales/:section?',
     title: 'members.title',
-    component: SalesScreen,
+    load: () => import('./sales-screen'),
     access: ['members.view', 'goals.view'],
     tab: { icon: 'trending-up', order: 2 },
   },
   Member: {
     path: 'members/:id',
     title: 'members.member',
-    component: SalesScreen,
+    load: () => import('./sales-screen'),
     access: 'members.view',
     spansLocations: true,
     parent: 'Sales',

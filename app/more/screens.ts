@@ -1,19 +1,17 @@
 import type { Screens } from '@/src/navigation';
-import AdminScreen from './admin-screen';
-import MoreScreen from './more-screen';
 
 export const moreScreens: Screens = {
   More: {
     path: 'more',
     title: 'shell.more',
-    component: MoreScreen,
+    load: () => import('./more-screen'),
     access: 'signed-in',
     tab: { icon: 'ellipsis-horizontal', order: 5 },
   },
   Admin: {
     path: 'admin',
     title: 'shell.admin',
-    component: AdminScreen,
+    load: () => import('./admin-screen'),
     access: 'staff',
     isMenu: true,
     parent: 'More',

@@ -8,6 +8,7 @@ import { useAllowedScreens } from '@/hooks/use-screens';
 import { color, ink } from '@/src/theme';
 import { linking } from './linking';
 import { PushOpener } from './push-opener';
+import { usePreloadedScreens } from './screen-code';
 import { ScreenFrame } from './screen-frame';
 import { screens } from './screens';
 import { TabBar } from './tab-bar';
@@ -28,6 +29,7 @@ const theme: Theme = {
 /** One tab navigator holds every screen. */
 export function Navigation(): ReactElement {
   const { t } = useTranslation();
+  usePreloadedScreens();
   const allowed = useAllowedScreens();
   const [isReady, setIsReady] = useState(false);
   // Staff keep every screen's address, so that one they may not open says so. Once a newcomer is let in,

@@ -1,15 +1,16 @@
 import { CommonActions, useIsFocused } from '@react-navigation/native';
-import { Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from '@/components/shell/header';
-import { NoAccess, Skeleton } from '@/components/ui/loaded';
+import { NoAccess } from '@/components/ui/loaded';
 import { Stack } from '@/components/ui/stack';
 import { OnScreenContext } from '@/hooks/use-is-on-screen';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useLinkedLocation } from '@/hooks/use-linked-location';
 import { useNavigation, useSelection } from '@/hooks/use-navigation';
 import { useAllowedScreens, type NamedScreen } from '@/hooks/use-screens';
+import { ScreenContent } from './screen-code';
 
 function useBack({ name, path, parent }: NamedScreen): (() => void) | undefined {
   const navigation = useNavigation();
@@ -32,7 +33,6 @@ export function ScreenFrame({ screen }: { screen: NamedScreen }): ReactElement {
   const isAllowed = useAllowedScreens().includes(screen);
   const goBack = useBack(screen);
   useLinkedLocation();
-  const Content = screen.component;
   return (
     <OnScreenContext value={isFocused}>
       <View
@@ -44,7 +44,7 @@ export function ScreenFrame({ screen }: { screen: NamedScreen }): ReactElement {
       >
         <Header onBack={goBack} />
         <Stack grow role="main">
-          <Suspense fallback={<Skeleton isInset />}>{isAllowed ? <Content /> : <NoAccess />}</Suspense>
+          {isAllowed ? <ScreenContent screen={screen} /> : <NoAccess />}
         </Stack>
       </View>
     </OnScreenContext>

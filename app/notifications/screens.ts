@@ -1,6 +1,4 @@
 import type { Screens } from '@/src/navigation';
-import InboxScreen from './inbox-screen';
-import NotificationSettingsScreen from './notification-settings-screen';
 
 declare module '@/src/navigation' {
   interface ScreenParams {
@@ -13,14 +11,14 @@ export const notificationsScreens: Screens = {
   Inbox: {
     path: 'notifications',
     title: 'notifications.title',
-    component: InboxScreen,
+    load: () => import('./inbox-screen'),
     access: 'signed-in',
     parent: 'More',
   },
   NotificationSettings: {
     path: 'profile/notifications',
     title: 'notifications.settings',
-    component: NotificationSettingsScreen,
+    load: () => import('./notification-settings-screen'),
     access: 'signed-in',
     parent: 'Profile',
   },

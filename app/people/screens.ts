@@ -1,6 +1,4 @@
 import type { Screens } from '@/src/navigation';
-import PeopleScreen from './people-screen';
-import RoleDefaultsScreen from './role-defaults-screen';
 
 declare module '@/src/navigation' {
   interface ScreenParams {
@@ -15,7 +13,7 @@ export const peopleScreens: Screens = {
   People: {
     path: 'admin/people',
     title: 'people.title',
-    component: PeopleScreen,
+    load: () => import('./people-screen'),
     access: 'admin',
     parent: 'Admin',
     menu: { icon: 'people', detail: 'people.menu_detail', order: 120 },
@@ -23,7 +21,7 @@ export const peopleScreens: Screens = {
   Team: {
     path: 'team',
     title: 'people.team',
-    component: PeopleScreen,
+    load: () => import('./people-screen'),
     access: 'team.manage',
     spansLocations: true,
     parent: 'More',
@@ -32,7 +30,7 @@ export const peopleScreens: Screens = {
   Person: {
     path: 'people/:id',
     title: 'people.title',
-    component: PeopleScreen,
+    load: () => import('./people-screen'),
     access: 'team.manage',
     spansLocations: true,
     parent: 'Team',
@@ -40,7 +38,7 @@ export const peopleScreens: Screens = {
   RoleDefaults: {
     path: 'admin/permissions',
     title: 'people.defaults',
-    component: RoleDefaultsScreen,
+    load: () => import('./role-defaults-screen'),
     access: 'admin',
     parent: 'Admin',
     menu: { icon: 'key', detail: 'people.defaults_detail', order: 140 },

@@ -1,7 +1,4 @@
 import type { Screens } from '@/src/navigation';
-import DevicesScreen from './devices-screen';
-import PrivacyScreen from './privacy-screen';
-import ProfileScreen from './profile-screen';
 
 declare module '@/src/navigation' {
   interface ScreenParams {
@@ -15,7 +12,7 @@ export const profileScreens: Screens = {
   Profile: {
     path: 'profile',
     title: 'profile.title',
-    component: ProfileScreen,
+    load: () => import('./profile-screen'),
     access: 'signed-in',
     parent: 'More',
     menu: { icon: 'person', detail: 'profile.menu_detail', order: 290 },
@@ -23,14 +20,14 @@ export const profileScreens: Screens = {
   Devices: {
     path: 'profile/devices',
     title: 'profile.devices',
-    component: DevicesScreen,
+    load: () => import('./devices-screen'),
     access: 'signed-in',
     parent: 'Profile',
   },
   Privacy: {
     path: 'profile/privacy',
     title: 'profile.privacy',
-    component: PrivacyScreen,
+    load: () => import('./privacy-screen'),
     access: 'signed-in',
     parent: 'Profile',
   },

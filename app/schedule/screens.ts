@@ -1,8 +1,5 @@
 import type { ScheduleSection } from '@/components/schedule/schedule-frame';
 import type { Screens } from '@/src/navigation';
-import AvailabilityScreen from './availability-screen';
-import ScheduleScreen from './schedule-screen';
-import TeamScreen from './team-screen';
 
 declare module '@/src/navigation' {
   interface ScreenParams {
@@ -16,14 +13,14 @@ export const scheduleScreens: Screens = {
   Schedule: {
     path: 'schedule/:section?',
     title: 'schedule.title',
-    component: ScheduleScreen,
+    load: () => import('./schedule-screen'),
     access: 'schedule.view',
     tab: { icon: 'calendar', order: 3 },
   },
   Availability: {
     path: 'schedule/availability',
     title: 'schedule.availability.title',
-    component: AvailabilityScreen,
+    load: () => import('./availability-screen'),
     access: 'schedule.request',
     spansLocations: true,
     parent: 'Schedule',
@@ -31,7 +28,7 @@ export const scheduleScreens: Screens = {
   ScheduleTeam: {
     path: 'schedule/team',
     title: 'schedule.team.title',
-    component: TeamScreen,
+    load: () => import('./team-screen'),
     access: 'schedule.edit',
     parent: 'Schedule',
   },

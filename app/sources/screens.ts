@@ -1,5 +1,4 @@
 import type { Screens } from '@/src/navigation';
-import SourcesScreen from './sources-screen';
 
 declare module '@/src/navigation' {
   interface ScreenParams {
@@ -8,7 +7,11 @@ declare module '@/src/navigation' {
   }
 }
 
-const sources = { title: 'sources.title', component: SourcesScreen, access: 'sources.import' } as const;
+const sources = {
+  title: 'sources.title',
+  load: () => import('./sources-screen'),
+  access: 'sources.import',
+} as const;
 
 export const sourcesScreens: Screens = {
   Sources: {

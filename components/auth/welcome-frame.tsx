@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from '@/components/ui/keyboard';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import mark from '@/assets/images/splash-icon.png';
 import { Button } from '@/components/ui/button';
