@@ -29,7 +29,8 @@ export async function fetchPage<Tables, Table extends keyof Tables, Row extends 
     const beyond = sql.raw(direction === 'asc' ? '>' : '<');
     page = page.where(sql<boolean>`(${columns}) ${beyond} (${sql.join(readCursor(cursor, by.length))})`);
   }
-  const rows = (await page.limit(limit + 1).execute()) as Row[];
+  // With the limit as a parameter, PostgreSQL would plan a large table's query afresh each time.
+  const rows = (await page.limit(sql.lit(limit + 1)).execute()) as Row[];
   if (rows.length <= limit) return { items: rows, nextCursor: null };
 
   const last = rows[limit - 1] as Record<string, unknown>;

@@ -5,30 +5,31 @@ import type { Server } from 'socket.io';
 import type { UserSockets } from '../../ports/push-gateway';
 import { findSessionHolder } from '../access/rights';
 import type { Db } from '../database/open-database';
+import { createBroadcast, type Broadcast } from './broadcast';
 import { roomsOf, seat, type Audience } from './rooms';
 
 const GATHER_MS = 50;
 
 /** Reaches open sockets on every server. Call it after the commit. */
 export interface Live extends UserSockets {
-  broadcast: <Name extends keyof ServerEvents>(
-    audience: Audience,
-    name: Name,
-    data: ServerEvents[Name],
-  ) => void;
+  broadcast: Broadcast;
   announce: (topic: Topic, audience: Audience) => void;
   /** Reads these people's sessions and rights again: sockets change rooms or close, and screens follow. */
   recheckAccess: (audience: Audience) => Promise<void>;
 }
 
 export function createLive(io: Server, db: Db, log: FastifyBaseLogger): Live {
-  const gathered = new Map<string, Set<Topic>>();
+  const broadcast = createBroadcast(io);
+  const gathered = new Map<string, { audience: Audience; topics: Set<Topic> }>();
 
-  const broadcast: Live['broadcast'] = (audience, name, data) => {
-    const rooms = roomsOf(audience);
-    // To Socket.IO, no rooms means everybody.
-    if (rooms.length > 0) io.to(rooms).emit(name, data);
-  };
+  function announceGathered(): void {
+    for (const { audience, topics } of gathered.values()) {
+      const locationId =
+        typeof audience === 'object' && 'locationId' in audience ? audience.locationId : undefined;
+      broadcast(audience, 'data:changed', { topics: [...topics], locationId });
+    }
+    gathered.clear();
+  }
 
   async function recheckOwnSockets(rooms: string[]): Promise<void> {
     const sockets = [...io.sockets.sockets.values()].filter((socket) =>
@@ -52,16 +53,9 @@ export function createLive(io: Server, db: Db, log: FastifyBaseLogger): Live {
     broadcast,
     emit: (userIds, name, data) => broadcast({ userIds }, name, data),
     announce(topic, audience) {
+      if (gathered.size === 0) setTimeout(announceGathered, GATHER_MS).unref();
       const key = roomsOf(audience).join();
-      if (gathered.get(key)?.add(topic)) return;
-      const topics = new Set([topic]);
-      gathered.set(key, topics);
-      setTimeout(() => {
-        gathered.delete(key);
-        const locationId =
-          typeof audience === 'object' && 'locationId' in audience ? audience.locationId : undefined;
-        broadcast(audience, 'data:changed', { topics: [...topics], locationId });
-      }, GATHER_MS).unref();
+      gathered.set(key, { audience, topics: (gathered.get(key)?.topics ?? new Set<Topic>()).add(topic) });
     },
     recheckAccess(audience) {
       io.serverSideEmit('access:recheck', roomsOf(audience));
