@@ -61,10 +61,10 @@ create table messages (
   -- The row stays, emptied, so that its number and its client id are never used again.
   deleted_at timestamptz,
   unique (sender_id, client_id),
-  unique (thread_id, seq),
+  unique (thread_id, seq) include (sender_id, deleted_at),
   unique (thread_id, revision)
 );
 create index on messages using gin (words);
-create index on messages (created_at, id);
+create index on messages (thread_id, created_at);
 create index on messages (attachment_id) where attachment_id is not null;
 create index on messages (thread_id) where is_must_read;

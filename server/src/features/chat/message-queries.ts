@@ -2,7 +2,8 @@ import type * as routes from '@bellwether/contract/chat/routes';
 import type { FoundMessage, Message } from '@bellwether/contract/chat/schemas';
 import type { Page } from '@bellwether/contract/primitives';
 import type { Parsed } from '@bellwether/contract/route';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
+import { after, DAY_MS } from '../../core/calendar';
 import type { DB } from '../../core/database/generated-types';
 import { fetchPage } from '../../core/database/paging';
 import type { Reading } from '../../core/runtime';
@@ -10,25 +11,37 @@ import { loadPlaceIn } from './access';
 import { selectMessages } from './select-messages';
 import { threadsOf, type OwnThread } from './thread-queries';
 
-export async function listMessages(
+const RECENT_MS = 30 * DAY_MS;
+
+type MessageQuery = ReturnType<typeof selectMessages>;
+
+/** One query reads and checks access, so only an empty page needs a second to tell why. */
+async function readAsMember(
+  reading: Reading,
+  threadId: string,
+  read: (messages: MessageQuery) => Promise<Page<Message>>,
+): Promise<Page<Message>> {
+  const isReader = sql<boolean>`exists (select from thread_readers where thread_id = ${threadId} and user_id = ${reading.actor.id})`;
+  const page = await read(selectMessages(reading.db).where('threadId', '=', threadId).where(isReader));
+  if (page.items.length === 0) await loadPlaceIn(reading, threadId);
+  return page;
+}
+
+export function listMessages(
   reading: Reading,
   { id, before, ...paging }: Parsed<typeof routes.listMessages>,
 ): Promise<Page<Message>> {
-  await loadPlaceIn(reading, id);
-  let query = selectMessages(reading.db).where('threadId', '=', id);
-  if (before !== undefined) query = query.where('seq', '<', before);
-  return fetchPage(query, paging, ['seq'], 'desc');
+  return readAsMember(reading, id, (messages) =>
+    fetchPage(before === undefined ? messages : messages.where('seq', '<', before), paging, ['seq'], 'desc'),
+  );
 }
 
-export async function listMessageChanges(
+export function listMessageChanges(
   reading: Reading,
-  { id, after, ...paging }: Parsed<typeof routes.listMessageChanges>,
+  { id, after: revision, ...paging }: Parsed<typeof routes.listMessageChanges>,
 ): Promise<Page<Message>> {
-  await loadPlaceIn(reading, id);
-  return fetchPage(
-    selectMessages(reading.db).where('threadId', '=', id).where('revision', '>', after),
-    paging,
-    ['revision'],
+  return readAsMember(reading, id, (messages) =>
+    fetchPage(messages.where('revision', '>', revision), paging, ['revision']),
   );
 }
 
@@ -42,10 +55,14 @@ export function selectReadableMessages({
     .select('own.name as threadName');
 }
 
-export function searchMessages(
+export async function searchMessages(
   reading: Reading,
   { search, ...paging }: Parsed<typeof routes.searchMessages>,
 ): Promise<Page<FoundMessage>> {
-  const found = selectReadableMessages(reading).where(sql<boolean>`words @@ word_starts(${search})`);
-  return fetchPage(found, paging, ['createdAt', 'messages.id'], 'desc');
+  const find = (condition: Expression<boolean>): Promise<Page<FoundMessage>> =>
+    fetchPage(selectReadableMessages(reading).where(condition), paging, ['createdAt', 'messages.id'], 'desc');
+  const matches = sql<boolean>`words @@ (select word_starts(${search}))`;
+  // The index of words is slow for a common one, which recent messages soon fill a page with. `is true` keeps it unused.
+  const recent = await find(sql`(${matches}) is true and created_at > ${after(reading.now, -RECENT_MS)}`);
+  return recent.nextCursor ? recent : find(matches);
 }

@@ -14,7 +14,7 @@ export type OwnThread = Omit<Thread, 'lastMessage'> & { lastMessageId: string | 
 
 /**
  * A person's threads as they see them. PostgreSQL works out only the columns that a query uses, and
- * counting stops at 1,000 so that a thread left unread for years costs no more than any other.
+ * only the last 1,000 messages are counted, so that a thread left unread for years costs little.
  */
 export function threadsOf(userId: string): AliasedRawBuilder<OwnThread, 'own'> {
   return sql<OwnThread>`(
@@ -22,11 +22,9 @@ export function threadsOf(userId: string): AliasedRawBuilder<OwnThread, 'own'> {
       coalesce(t.name, partner.name, (select name from locations where id = t.location_id)) as name,
       (select json_agg(user_id) from thread_members where thread_id = t.id) as member_ids,
       (select id from messages where thread_id = t.id and seq = t.last_seq) as last_message_id,
-      (select count(*) from (
-        select from messages
-        where thread_id = t.id and seq > me.read_seq and sender_id <> me.user_id and deleted_at is null
-        order by seq limit 1000
-      ) unread) as unread_count
+      (select count(*) from messages
+        where thread_id = t.id and seq between greatest(me.read_seq, t.last_seq - 1000) + 1 and t.last_seq
+          and sender_id <> me.user_id and deleted_at is null) as unread_count
     from thread_readers me
     join threads t on t.id = me.thread_id
     left join users partner on partner.id = (array_remove(t.pair, me.user_id))[1]
