@@ -50,6 +50,22 @@ test('acceptance check 11: a message sent offline goes from pending to sent exac
   expect(await storedBodies(desk, dm)).toEqual(['Running late']);
 });
 
+test('a thread that was never opened on this device takes a message offline', async ({
+  company: { server, desk, colleague },
+  open,
+}) => {
+  const dm = await startDm(desk, colleague);
+  const sam = await open(server, desk, '/chat');
+  await sam.screen.row('Jo Park').waitFor();
+  await sam.setOffline(true);
+  await sam.screen.row('Jo Park').click();
+  await send(sam, 'No signal here');
+  await expect(sam.screen.text('Pending')).toBeVisible();
+  await sam.setOffline(false);
+  await expect(inThread(sam, 'No signal here')).toBeVisible();
+  await expect.poll(() => storedBodies(desk, dm)).toEqual(['No signal here']);
+});
+
 test('five fast taps on Send make one message, and the same text typed again makes another', async ({
   company: { server, desk, colleague },
   open,
@@ -156,4 +172,37 @@ test('scrolling up brings older messages, and skips none @tablet', async ({
   expect(await scrollThroughNotes(sam)).toBe(160);
   await sam.screen.button('Go to latest').click();
   await expect(inThread(sam, 'Note 160')).toBeInViewport();
+});
+
+test('two people talk over connections that keep dropping, and both see every message once', async ({
+  company: { server, desk, colleague },
+  open,
+}) => {
+  const dm = await startDm(desk, colleague);
+  const apps = [await open(server, desk), await open(server, colleague)];
+  for (const app of apps) {
+    let frames = 0;
+    await app.page.routeWebSocket(/socket\.io/, (device) => {
+      const remote = device.connectToServer();
+      for (const [from, to] of [
+        [device, remote],
+        [remote, device],
+      ])
+        from.onMessage((frame) => (++frames % 19 === 0 ? device.close() : to.send(frame)));
+    });
+    await app.goTo(`/chat/${dm.id}`);
+  }
+
+  const notes = numbered(24);
+  for (const [index, note] of notes.entries()) await send(apps[index % 2], note);
+  await expect.poll(() => storedBodies(desk, dm), { timeout: 60_000 }).toHaveLength(notes.length);
+  const stored = await storedBodies(desk, dm);
+  for (const [side, app] of apps.entries()) {
+    const own = notes.filter((_note, index) => index % 2 === side);
+    expect(stored.filter((note) => own.includes(note))).toEqual(own);
+    await expect(inThread(app, stored.at(-1)!)).toBeInViewport();
+    await app.page.setViewportSize({ width: 390, height: 2400 });
+    await expect(inThread(app, 'Pending')).toBeHidden();
+    for (const note of notes) await expect(inThread(app, note)).toHaveCount(1);
+  }
 });

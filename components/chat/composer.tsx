@@ -1,4 +1,4 @@
-import { MessageBody, type ThreadDetail } from '@bellwether/contract/chat/schemas';
+import { MessageBody } from '@bellwether/contract/chat/schemas';
 import { problemOf } from '@bellwether/contract/errors';
 import { deleteAttachment } from '@bellwether/contract/files/routes';
 import type { Attachment } from '@bellwether/contract/files/schemas';
@@ -20,25 +20,32 @@ import { changeDraft, currentDraft, NO_DRAFT, useDraft, type Draft } from '@/src
 import { color, ink, size, space, typeScale } from '@/src/theme';
 import { showFailure } from '@/src/utils/toast';
 
-export function Composer({ thread, onSend }: { thread: ThreadDetail; onSend?: () => void }): ReactElement {
+interface Props {
+  threadId: string;
+  /** A team thread's, whose storage its files count against. */
+  locationId?: string;
+  onSend?: () => void;
+}
+
+export function Composer({ threadId, locationId, onSend }: Props): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
-  const { body, attachments } = useDraft(me.id, thread.id);
+  const { body, attachments } = useDraft(me.id, threadId);
   const { queue } = useOutbox('message');
   const discardUpload = useWrite(deleteAttachment);
   const attaching = useSheet();
   const [issue] = MessageBody.safeParse(body).error?.issues ?? [];
-  const change = (changes: Partial<Draft>): void => changeDraft(me.id, thread.id, changes);
+  const change = (changes: Partial<Draft>): void => changeDraft(me.id, threadId, changes);
 
   function handleSend(): void {
     // From the store, which the first of several fast taps has emptied before anything is drawn again.
-    const draft = currentDraft(me.id, thread.id);
+    const draft = currentDraft(me.id, threadId);
     const text = MessageBody.safeParse(draft.body).data;
     const [firstFile, ...otherFiles] = draft.attachments;
     if (text === undefined || !(text || firstFile)) return;
 
     const stored = [firstFile, ...otherFiles].map((attachment, index) =>
-      queue({ threadId: thread.id, body: index === 0 ? text : '', attachmentId: attachment?.id, attachment }),
+      queue({ threadId, body: index === 0 ? text : '', attachmentId: attachment?.id, attachment }),
     );
     change(NO_DRAFT);
     Promise.all(stored).then(onSend, (error: unknown) => {
@@ -56,7 +63,7 @@ export function Composer({ thread, onSend }: { thread: ThreadDetail; onSend?: ()
   }
 
   function handleUploaded(uploaded: Attachment[]): void {
-    change({ attachments: [...currentDraft(me.id, thread.id).attachments, ...uploaded] });
+    change({ attachments: [...currentDraft(me.id, threadId).attachments, ...uploaded] });
   }
 
   function handleRemove(id: string): void {
@@ -111,7 +118,7 @@ export function Composer({ thread, onSend }: { thread: ThreadDetail; onSend?: ()
       {attaching.isOpen && (
         <AttachSheet
           multiple
-          target={{ ownerType: 'thread', ownerId: thread.id, locationId: thread.locationId ?? undefined }}
+          target={{ ownerType: 'thread', ownerId: threadId, locationId }}
           onUploaded={handleUploaded}
           onClose={attaching.close}
         />

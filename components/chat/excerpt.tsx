@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-nati
 import { Button } from '@/components/ui/button';
 import { Loaded } from '@/components/ui/loaded';
 import { useRead } from '@/hooks/use-read';
+import { useReadReceipts } from '@/hooks/use-transcript';
 import { color, size, space } from '@/src/theme';
 import { arrangeMessages } from '@/src/utils/arrange-messages';
 import { MessageRow } from './message-row';
@@ -29,6 +30,7 @@ export function Excerpt({ thread, seq, onShowLatest }: Props): ReactElement {
   });
   const scroller = useRef<ScrollView>(null);
   const [openId, setOpenId] = useState<string>();
+  useReadReceipts(thread.id, around.data && seq);
   const open = around.data?.items.find(({ id }) => id === openId);
 
   function handleSoughtLayout({ nativeEvent }: LayoutChangeEvent): void {

@@ -8,7 +8,6 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListCell } from '@/components/ui/list-cell';
 import { Stack } from '@/components/ui/stack';
-import { useOutbox } from '@/hooks/use-outbox';
 import { useOlderMessages, useReadReceipts } from '@/hooks/use-transcript';
 import type { Transcript } from '@/src/api/transcripts';
 import type { OutboxEntry } from '@/src/store/outbox';
@@ -26,13 +25,13 @@ type Line = PlacedMessage | OutboxEntry<'message'>;
 const keyOf = (line: Line): string =>
   'message' in line ? line.message.senderId + line.message.clientId : line.userId + line.payload.clientId;
 
-export function MessageList({
-  thread,
-  transcript,
-}: {
+interface Props {
   thread: ThreadDetail;
   transcript: Transcript;
-}): ReactElement {
+  queued: OutboxEntry<'message'>[];
+}
+
+export function MessageList({ thread, transcript, queued }: Props): ReactElement {
   const { t } = useTranslation();
   const { messages } = transcript;
   const older = useOlderMessages(thread.id, transcript);
@@ -42,10 +41,7 @@ export function MessageList({
   useReadReceipts(thread.id, messages.at(-1)?.seq);
 
   const sent = arrangeMessages(messages);
-  const queued = useOutbox('message').entries.filter(
-    (entry) => entry.payload.threadId === thread.id && !sent.some((line) => keyOf(line) === keyOf(entry)),
-  );
-  const lines = [...sent, ...queued];
+  const lines = [...sent, ...queued.filter((entry) => !sent.some((line) => keyOf(line) === keyOf(entry)))];
   const open = messages.find(({ id }) => id === openId);
 
   const lastQueuedAt = queued.at(-1)?.queuedAt;

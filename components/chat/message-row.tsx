@@ -68,6 +68,10 @@ export function QueuedRow({ entry }: { entry: OutboxEntry<'message'> }): ReactEl
   );
 }
 
+export function QueuedRows({ entries }: { entries: OutboxEntry<'message'>[] }): ReactElement[] {
+  return entries.map((entry) => <QueuedRow key={entry.payload.clientId} entry={entry} />);
+}
+
 const styles = StyleSheet.create({
   row: {
     paddingHorizontal: space.base,

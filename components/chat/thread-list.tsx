@@ -9,7 +9,7 @@ import { SearchBox } from '@/components/ui/search-box';
 import { useOutbox } from '@/hooks/use-outbox';
 import { usePages } from '@/hooks/use-read';
 import { useSheet } from '@/hooks/use-sheet';
-import { QueuedRow } from './message-row';
+import { QueuedRows } from './message-row';
 import { NewThreadSheet } from './new-thread-sheet';
 import { SearchResults } from './search-results';
 import { ThreadRow } from './thread-row';
@@ -45,13 +45,7 @@ export function ThreadList({ selectedId, onOpen }: Props): ReactElement {
       ) : (
         <PagedList
           pages={threads}
-          header={
-            <>
-              {stranded.map((entry) => (
-                <QueuedRow key={entry.payload.clientId} entry={entry} />
-              ))}
-            </>
-          }
+          header={<QueuedRows entries={stranded} />}
           empty={{
             icon: 'chatbubbles-outline',
             title: t('chat.none'),

@@ -2,7 +2,7 @@ import { getThread } from '@bellwether/contract/chat/routes';
 import type { ThreadDetail } from '@bellwether/contract/chat/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from '@/components/ui/keyboard';
 import { Avatar } from '@/components/ui/avatar';
 import { Banner } from '@/components/ui/banner';
@@ -10,15 +10,18 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Loaded } from '@/components/ui/loaded';
 import { Inline, Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useOutbox } from '@/hooks/use-outbox';
 import { useRead } from '@/hooks/use-read';
 import { useSheet } from '@/hooks/use-sheet';
 import { useTranscript } from '@/hooks/use-transcript';
+import { isRefusal } from '@/src/api/api-error';
 import { describeProblem } from '@/src/i18n';
 import { color, space } from '@/src/theme';
 import { titleOf } from './chat-words';
 import { Composer } from './composer';
 import { Excerpt } from './excerpt';
 import { MessageList } from './message-list';
+import { QueuedRows } from './message-row';
 import { ThreadSheet } from './thread-sheet';
 
 function ThreadHeading({ thread }: { thread: ThreadDetail }): ReactElement {
@@ -50,33 +53,47 @@ interface Props {
 export function ThreadPane({ id, atSeq, onShowLatest }: Props): ReactElement {
   const detail = useRead(getThread, { id });
   const latest = useTranscript(id);
+  const queued = useOutbox('message').entries.filter(({ payload }) => payload.threadId === id);
+  const isShutOut = isRefusal(detail.error);
+  const thread = isShutOut ? undefined : detail.data;
+
+  function renderMessages(): ReactElement {
+    if (thread && atSeq)
+      return <Excerpt key={atSeq} thread={thread} seq={atSeq} onShowLatest={onShowLatest} />;
+    if (thread && latest.data)
+      return <MessageList thread={thread} transcript={latest.data} queued={queued} />;
+    // A thread that this device has never loaded can still be written to offline.
+    return (
+      <ScrollView>
+        <Loaded<unknown> query={thread ? latest : detail} isInset>
+          {() => null}
+        </Loaded>
+        <QueuedRows entries={queued} />
+      </ScrollView>
+    );
+  }
+
   return (
-    <Loaded query={detail} isInset>
-      {(thread) => (
-        <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.pane}>
-          <ThreadHeading thread={thread} />
-          <Stack grow>
-            {atSeq ? (
-              <Excerpt key={atSeq} thread={thread} seq={atSeq} onShowLatest={onShowLatest} />
-            ) : (
-              <Loaded query={latest} isInset>
-                {(transcript) => <MessageList thread={thread} transcript={transcript} />}
-              </Loaded>
-            )}
-          </Stack>
-          {thread.type === 'dm' && thread.members.length < 2 ? (
-            <Banner
-              isFlush
-              tone="muted"
-              icon="person-remove"
-              message={describeProblem({ code: 'dm_partner_gone' })}
-            />
-          ) : (
-            <Composer thread={thread} onSend={atSeq ? onShowLatest : undefined} />
-          )}
-        </KeyboardAvoidingView>
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.pane}>
+      {thread && <ThreadHeading thread={thread} />}
+      <Stack grow>{renderMessages()}</Stack>
+      {thread?.type === 'dm' && thread.members.length < 2 ? (
+        <Banner
+          isFlush
+          tone="muted"
+          icon="person-remove"
+          message={describeProblem({ code: 'dm_partner_gone' })}
+        />
+      ) : (
+        !isShutOut && (
+          <Composer
+            threadId={id}
+            locationId={thread?.locationId ?? undefined}
+            onSend={atSeq ? onShowLatest : undefined}
+          />
+        )
       )}
-    </Loaded>
+    </KeyboardAvoidingView>
   );
 }
 

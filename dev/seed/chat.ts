@@ -65,7 +65,7 @@ const CONVERSATIONS: [Place, Line[]][] = [
   [
     { among: ['manager', 'desk'] },
     [
-      [210, 'desk', 'Two of my lost sheep rebooked this morning 🎉'],
+      [210, 'desk', 'Two of my lost sheep rebooked this morning!'],
       [12, 'manager', 'Lovely work. Could you show Ari how you open those calls?'],
     ],
   ],

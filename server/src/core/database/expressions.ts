@@ -15,3 +15,11 @@ export function matchesSearch(column: string, term: string): Expression<boolean>
 export async function lockByName(db: Db, name: string): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(db);
 }
+
+/** Takes that lock only if it is free, and resolves to whether it was. */
+export async function tryLockByName(db: Db, name: string): Promise<boolean> {
+  const { rows } = await sql`select where pg_try_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(
+    db,
+  );
+  return rows.length > 0;
+}

@@ -3,9 +3,10 @@ import type { PushPayload } from '@bellwether/contract/notifications/schemas';
 import { sql } from 'kysely';
 import type { Config } from '../../config';
 import { after, DAY_MS, MINUTE_MS } from '../../core/calendar';
-import { anyOf, lockByName } from '../../core/database/expressions';
+import { anyOf, tryLockByName } from '../../core/database/expressions';
 import { appLink, composeMail, mailLanguage } from '../../core/mail';
 import type { Job, Scope } from '../../core/runtime';
+import { openScope } from '../../core/scope';
 import { transact } from '../../core/transact';
 import { word } from '../../core/wording';
 import type { Mail } from '../../ports/mailer';
@@ -84,33 +85,37 @@ async function postpone({ db, now }: Scope, userId: string): Promise<void> {
     .execute();
 }
 
+/** Resolves to whether anything was due. */
+async function mailWhatIsDue(scope: Scope): Promise<boolean> {
+  const { db, now, runtime } = scope;
+  const due = await db
+    .selectFrom('notifications')
+    .select(['userId', 'category', 'shiftStart'])
+    .distinct()
+    .where('mailDueAt', '<=', now.toISOString())
+    .execute();
+  const recipient = await loadRecipients(
+    scope,
+    due.map(({ userId }) => userId),
+  );
+  const ready = due.filter((each) => whenToMail(recipient(each.userId), each, now) !== 'after quiet hours');
+  for (const userId of new Set(ready.map((each) => each.userId))) {
+    await mailPerson(scope, userId, recipient(userId)).catch((err: unknown) => {
+      runtime.log.warn({ err }, 'could not mail unseen notifications');
+      return postpone(scope, userId);
+    });
+  }
+  return ready.length > 0;
+}
+
 /** Mail reaches those whom a push can't: a phone that has closed the app. */
 export const mailUnseen: Job = {
   name: 'mail-unseen',
   cron: '* * * * *',
-  async run(scope) {
-    const { db, now, runtime } = scope;
-    const due = await db
-      .selectFrom('notifications')
-      .select(['userId', 'category', 'shiftStart'])
-      .distinct()
-      .where('mailDueAt', '<=', now.toISOString())
-      .execute();
-    const recipient = await loadRecipients(
-      scope,
-      due.map(({ userId }) => userId),
-    );
-    const ready = due.filter((each) => whenToMail(recipient(each.userId), each, now) !== 'after quiet hours');
-
-    for (const userId of new Set(ready.map((each) => each.userId))) {
-      await transact(scope, async (work) => {
-        // Not the rows' own locks, which would make a new message wait for the mail server.
-        await lockByName(work.db, `mail ${userId}`);
-        await mailPerson(work, userId, recipient(userId));
-      }).catch((err: unknown) => {
-        runtime.log.warn({ err }, 'could not mail unseen notifications');
-        return postpone(scope, userId);
-      });
-    }
-  },
+  run: (scope) =>
+    transact(scope, async ({ db, runtime }) => {
+      // One run does it all, or a slow mail server would tie up the workers that pushes need.
+      let hasMore = await tryLockByName(db, 'mail unseen');
+      while (hasMore) hasMore = await mailWhatIsDue(openScope(runtime));
+    }),
 };
