@@ -1,7 +1,6 @@
 import { shiftDay, weekStartOf } from '@bellwether/contract/days';
 import { STANDARD_JOBS } from '@bellwether/contract/schedule/rules';
 import type { Shift } from '@bellwether/contract/schedule/schemas';
-import { after, DAY_MS } from '@bellwether/server/core/calendar';
 import type { Writing } from '@bellwether/server/core/runtime';
 import { assignCover, claimCoverage } from '@bellwether/server/features/schedule/answer-coverage';
 import { saveAvailability } from '@bellwether/server/features/schedule/availability';
@@ -58,8 +57,8 @@ const PATTERNS: Record<StudioKey, Pattern[]> = {
 
 /** Last week, this one and the next are published, and the one after is left to try generating. */
 async function seedWeeks(work: Writing, { people }: SampleCompany, studio: SampleStudio): Promise<void> {
-  const managerId = people[MANAGERS[studio.key]];
-  const template = await createTemplate(await actingAs(work, managerId), {
+  const manager = await actingAs(work, people[MANAGERS[studio.key]]);
+  const template = await createTemplate(manager, {
     locationId: studio.id,
     name: 'Usual week',
     slots: PATTERNS[studio.key].flatMap(([who, weekdays, start, end, job = 'front_desk']) =>
@@ -72,7 +71,6 @@ async function seedWeeks(work: Writing, { people }: SampleCompany, studio: Sampl
       })),
     ),
   });
-  const manager = await actingAs(work, managerId, after(work.now, -DAY_MS));
   for (const weeks of [-1, 0, 1]) {
     const weekStart = shiftDay(weekStartOf(studio.today, studio.firstWeekday), 7 * weeks);
     await generateWeek(manager, template.id, weekStart);
@@ -111,12 +109,14 @@ async function seedRequests(work: Writing, { studios: { harbor }, people }: Samp
     to: shiftDay(harbor.today, to),
     everywhere: true,
   });
-  const { id } = await requestTimeOff(sam, { ...days(2, 3), reason: 'Moving flat' });
+  const { id } = await requestTimeOff(sam, { ...days(2, 3), reason: 'Moving apartments' });
   await decideTimeOff(dee, id, 'approved');
   await requestTimeOff(ari, { ...days(7, 8), reason: 'Teacher training' });
 }
 
 export async function seedSchedule(work: Writing, company: SampleCompany): Promise<void> {
   for (const studio of Object.values(company.studios)) await seedWeeks(work, company, studio);
+  // Three weeks' publishing at once would crowd every inbox.
+  await work.db.deleteFrom('notifications').where('category', '=', 'shifts').execute();
   await seedRequests(work, company);
 }

@@ -49,15 +49,16 @@ create table coverage_requests (
   requester_id uuid not null references users,
   cover_id uuid references users check (cover_id <> requester_id),
   state coverage_state not null default 'open',
+  is_undecided boolean not null generated always as (state = 'open' or state = 'claimed') stored,
   is_sick_call boolean not null default false,
   -- When the managers were told that a sick call still had no taker.
   alerted_at timestamptz,
   created_at timestamptz not null,
   check ((cover_id is not null) = (state in ('claimed', 'approved')))
 );
-create unique index coverage_exists on coverage_requests (shift_id) where state in ('open', 'claimed');
+create unique index coverage_exists on coverage_requests (shift_id) where is_undecided;
 create index on coverage_requests (shift_id);
-create index on coverage_requests (location_id, created_at, id);
+create index on coverage_requests (location_id, is_undecided, created_at, id);
 
 create table time_off_requests (
   id uuid primary key default gen_random_uuid(),
@@ -67,10 +68,11 @@ create table time_off_requests (
   "to" date not null check ("to" >= "from"),
   reason text not null,
   state time_off_state not null default 'pending',
+  is_undecided boolean not null generated always as (state = 'pending') stored,
   created_at timestamptz not null
 );
 create index on time_off_requests (user_id, "to");
-create index on time_off_requests (location_id, created_at, id);
+create index on time_off_requests (location_id, is_undecided, created_at, id);
 
 create table availability (
   user_id uuid primary key references users,

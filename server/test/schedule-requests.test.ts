@@ -262,6 +262,16 @@ describe('time off', () => {
     expect(await ari.call(pickUpShift, { id: shift.id })).toMatchObject({ assigneeId: ari.id });
   });
 
+  test('is listed first while it is undecided', async ({ company }) => {
+    await askForDayOff(company);
+    await company.manager.call(requests.approveTimeOff, {
+      id: (await askForDayOff(company, company.colleague)).id,
+    });
+    const first = await company.manager.call(requests.listTimeOff, { limit: 1 });
+    const second = await company.manager.call(requests.listTimeOff, { cursor: first.nextCursor! });
+    expect([...first.items, ...second.items]).toMatchObject([{ state: 'pending' }, { state: 'approved' }]);
+  });
+
   test('is withdrawn at every location at once', async ({ company }) => {
     const { server, harbor, northside } = company;
     const ari = await server.addPerson('front_desk', [harbor, northside]);
@@ -348,4 +358,5 @@ test("leaving opens someone's coming shifts there, and drops their claims and pe
   ).toMatchObject([{ id: worked.id, assigneeId: colleague.id }]);
   expect((await manager.call(requests.listTimeOff)).items).toMatchObject([{ state: 'cancelled' }]);
   expect(await takeNews(company)).toEqual({ Dee: ['shift_open'], Sam: ['shift_open', 'coverage_reopened'] });
+  expect(await manager.call(updateShift, { id: worked.id, endTime: '16:00' })).toMatchObject({ hours: 7 });
 });

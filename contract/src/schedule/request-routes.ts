@@ -26,7 +26,7 @@ export const listCoverage = {
     topics: ['coverage_request', 'shift', 'time_off_request', 'schedule_settings'],
   },
   schema: {
-    summary: 'Coverage requests, newest first',
+    summary: 'Coverage requests, undecided then newest first',
     querystring: RequestQuery,
     response: { 200: pageOf(CoverageRequest) },
   },
@@ -106,7 +106,7 @@ export const listTimeOff = {
   url: '/requests/time-off',
   config: { access: 'schedule.view', topics: ['time_off_request', 'shift'] },
   schema: {
-    summary: "The caller's own time off and what they may approve, newest first",
+    summary: "The caller's own time off and what they may approve, undecided then newest first",
     querystring: RequestQuery,
     response: { 200: pageOf(TimeOffRequest) },
   },

@@ -8,9 +8,9 @@ export async function countWaiting({ db, actor, now }: Reading, locationId: stri
   const { rows } = await sql<{ state: 'open' | 'claimed' | 'pending'; userId: string }>`
     select request.state::text, requester_id as user_id
     from coverage_requests request join shifts on shifts.id = shift_id
-    where request.location_id = ${locationId} and request.state in ('open', 'claimed') and shifts.end > ${now}
+    where request.location_id = ${locationId} and is_undecided and shifts.end > ${now}
     union all
-    select state::text, user_id from time_off_requests where location_id = ${locationId} and state = 'pending'
+    select state::text, user_id from time_off_requests where location_id = ${locationId} and is_undecided
   `.execute(db);
   return rows.filter(({ state, userId }) => {
     if (state === 'pending') return mayDecideTimeOff(actor, { userId, locationId });

@@ -47,7 +47,7 @@ export async function listCoverage(
       '=',
       current,
     );
-  const page = await fetchPage(query, paging, ['createdAt', 'id'], 'desc');
+  const page = await fetchPage(query, paging, ['isUndecided', 'createdAt', 'id'], 'desc');
 
   let shifts = await loadShifts(
     reading,

@@ -44,8 +44,11 @@ export function obstaclesTo({ location, people }: Roster, userId: string, shift:
 export function rankCandidates({ location, people }: Roster, shift: TimedShift): Candidate[] {
   const tier = ({ obstacles }: Candidate): number =>
     Number(obstacles.length > 0) + Number(obstacles.some(barsAssigning));
+  // An admin has the fewest hours of all, but is seldom who the manager is looking for.
+  const adminsLast = ({ id }: Candidate): number => Number(!people.get(id)?.membershipId);
   return assess(location, shift, [...people.values()]).sort(
-    (first, second) => tier(first) - tier(second) || first.hours - second.hours,
+    (first, second) =>
+      tier(first) - tier(second) || adminsLast(first) - adminsLast(second) || first.hours - second.hours,
   );
 }
 

@@ -46,6 +46,12 @@ export async function tellOfShift(
   );
 }
 
+interface News {
+  earliest: Shift;
+  own: number;
+  open: number;
+}
+
 /** One notification a person: of the shifts here that are theirs, and the open ones that they could take. */
 export async function tellOfNewShifts(
   work: Writing,
@@ -59,7 +65,7 @@ export async function tellOfNewShifts(
     location,
     ahead.filter(({ state }) => state === 'open'),
   );
-  const news = new Map<string, { earliest: Shift; own: number; open: number }>();
+  const news = new Map<string, News>();
 
   for (const shift of ahead) {
     for (const userId of shift.assigneeId
@@ -70,8 +76,17 @@ export async function tellOfNewShifts(
       if (userId !== except) news.set(userId, theirs);
     }
   }
-  for (const [userId, { earliest, own, open }] of news) {
-    await tellOfShift(work, [userId], {
+
+  // Most people get the same news as someone else, and can be told together.
+  const rounds = new Map<string, News & { userIds: string[] }>();
+  for (const [userId, theirs] of news) {
+    const key = [theirs.earliest.start, theirs.earliest.end, theirs.own, theirs.open].join();
+    const round = rounds.get(key) ?? { ...theirs, userIds: [] };
+    round.userIds.push(userId);
+    rounds.set(key, round);
+  }
+  for (const { userIds, earliest, own, open } of rounds.values()) {
+    await tellOfShift(work, userIds, {
       type: newsType(own, open),
       location,
       shift: earliest,

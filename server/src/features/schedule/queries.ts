@@ -20,7 +20,7 @@ export function selectShifts({ db, now }: Scope): ShiftQuery {
     select json_build_object(
       'id', id, 'shiftId', shift_id, 'locationId', location_id, 'requesterId', requester_id, 'coverId', cover_id,
       'state', state, 'isSickCall', is_sick_call, 'cover', ${personIn('request.coverId')})
-    from coverage_requests request where shift_id = shifts.id and state in ('open', 'claimed'))`;
+    from coverage_requests request where shift_id = shifts.id and is_undecided)`;
   return db
     .selectFrom('shifts')
     .select([

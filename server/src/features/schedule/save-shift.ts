@@ -23,13 +23,16 @@ async function checkTerms(
   work: Work,
   location: StoredLocation,
   terms: ShiftTerms,
-  id?: string,
+  before?: Shift,
 ): Promise<{ timed: TimedShift; warnings: SavedShift['warnings'] }> {
   const timed = timerFor(location.timezone)(terms);
   if (hasNoLength(timed)) throw invalid('shift_in_skipped_hour', 'startTime');
-  const warnings = terms.assigneeId
-    ? await requireAssignable(work, location, terms.assigneeId, { ...timed, id })
-    : [];
+  // Hours that were worked can be corrected even after their person has left.
+  const isCorrection = before?.assigneeId === terms.assigneeId && Date.parse(timed.end) <= work.now.getTime();
+  const warnings =
+    terms.assigneeId && !isCorrection
+      ? await requireAssignable(work, location, terms.assigneeId, { ...timed, id: before?.id })
+      : [];
   return { timed, warnings };
 }
 
@@ -71,7 +74,7 @@ export async function updateShift(work: Work, id: string, changes: Partial<Shift
   if (ShiftTerms.keyof().options.every((term) => terms[term] === before[term]))
     return { ...before, warnings: [] };
 
-  const { timed, warnings } = await checkTerms(work, location, terms, id);
+  const { timed, warnings } = await checkTerms(work, location, terms, before);
   const isDraft = before.state === 'draft';
   const isReassigned = terms.assigneeId !== before.assigneeId;
   const state = isReassigned && !isDraft ? stateOncePublished(terms) : before.state;

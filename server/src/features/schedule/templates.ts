@@ -58,6 +58,12 @@ export async function createTemplate(work: Work, { slots, ...template }: NewTemp
   return after;
 }
 
+/** Keeps an audit entry to the slots that changed. */
+function withSlotsNotIn(template: Template, other: Template): Template {
+  const shared = new Set(other.slots.map((slot) => JSON.stringify(slot)));
+  return { ...template, slots: template.slots.filter((slot) => !shared.has(JSON.stringify(slot))) };
+}
+
 export async function updateTemplate(work: Work, id: string, changes: TemplateChanges): Promise<Template> {
   const { template: before } = await lockTemplateFor(work, id);
   const { name, slots, revision } = { ...before, ...changes };
@@ -69,7 +75,10 @@ export async function updateTemplate(work: Work, id: string, changes: TemplateCh
     .where('id', '=', id)
     .returning(COLUMNS)
     .executeTakeFirstOrThrow();
-  work.record('schedule_template.updated', { before, after });
+  work.record('schedule_template.updated', {
+    before: withSlotsNotIn(before, after),
+    after: withSlotsNotIn(after, before),
+  });
   return after;
 }
 

@@ -54,7 +54,7 @@ export async function listTimeOff(
   if (locationId) query = query.where('locationId', '=', locationId);
   if (current !== undefined)
     query = query.where(sql`(state = 'pending' or state <> 'cancelled' and "to" >= ${today})`, '=', current);
-  const page = await fetchPage(query, paging, ['createdAt', 'id'], 'desc');
+  const page = await fetchPage(query, paging, ['isUndecided', 'createdAt', 'id'], 'desc');
   const ahead = await loadShiftsAhead(
     reading,
     page.items.filter(({ state }) => state === 'pending').map(({ userId }) => userId),

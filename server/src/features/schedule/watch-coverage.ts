@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { HOUR_MS, MINUTE_MS } from '../../core/calendar';
 import type { Job, Scope, Writing } from '../../core/runtime';
 import { transact } from '../../core/transact';
@@ -59,7 +58,7 @@ async function findDue(
       'start',
       'end',
     ])
-    .where(sql<boolean>`request.state in ('open', 'claimed')`);
+    .where('isUndecided', 'is', true);
   if (locationId) query = query.where('request.locationId', '=', locationId);
   return (await query.execute()).filter((request) => {
     const isUnanswered = request.isSickCall && request.state === 'open' && !request.alertedAt;
