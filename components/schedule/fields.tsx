@@ -48,17 +48,16 @@ export function DayRangeFields({
     if (to.value === from.value || to.value < day) to.onChange(day);
   }
   return (
-    <Inline gap="snug">
+    <>
       <MomentField
-        grow
         mode="date"
         label={t('schedule.fields.from')}
         earliestDay={earliestDay}
         {...from}
         onChange={handleFromChange}
       />
-      <MomentField grow mode="date" label={t('schedule.fields.to')} earliestDay={from.value} {...to} />
-    </Inline>
+      <MomentField mode="date" label={t('schedule.fields.to')} earliestDay={from.value} {...to} />
+    </>
   );
 }
 

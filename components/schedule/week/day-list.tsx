@@ -26,6 +26,9 @@ export function DayList({ week, weekStart, day: chosen, today, onChooseDay, onOp
   const format = useFormat();
   const words = useScheduleWords();
   const lastDay = week.shifts.filter(({ day }) => day >= chosen)[ENOUGH_SHIFTS]?.day;
+  const inOvertime = week.people.flatMap(({ name, hours, isOvertime }) =>
+    isOvertime && hours ? [`${name} (${words.hours(hours)})`] : [],
+  );
 
   function renderDay(day: string): ReactElement {
     const shifts = week.shifts.filter((shift) => shift.day === day);
@@ -57,6 +60,11 @@ export function DayList({ week, weekStart, day: chosen, today, onChooseDay, onOp
         shifts={week.shifts}
         onChoose={onChooseDay}
       />
+      {inOvertime.length > 0 && (
+        <Text variant="label" tone="warning">
+          {t('schedule.week.overtime', { names: inOvertime.join(', ') })}
+        </Text>
+      )}
       {daysOfWeek(weekStart)
         .filter((day) => day >= chosen && day <= (lastDay ?? day))
         .map(renderDay)}

@@ -40,10 +40,7 @@ export function ShiftCard({ shift, onPress }: { shift: Shift; onPress: () => voi
         <View style={styles.words}>
           <Stack style={styles.lines}>
             <Text variant="row">{words.times(shift.startTime, shift.endTime)}</Text>
-            <Text
-              variant="detail"
-              numberOfLines={2}
-            >{`${elsewhere ?? holderOf(shift, t)} · ${words.job(shift.role)}`}</Text>
+            <Text variant="detail">{`${elsewhere ?? holderOf(shift, t)} · ${words.job(shift.role)}`}</Text>
           </Stack>
           {status && !canPickUp && <Badge {...status} />}
         </View>

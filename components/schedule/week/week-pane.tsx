@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chips';
 import { EmptyState } from '@/components/ui/empty-state';
-import { AddButton } from '@/components/ui/icon-button';
+import { AddButton, IconButton } from '@/components/ui/icon-button';
 import { Loaded } from '@/components/ui/loaded';
 import { PeriodPicker } from '@/components/ui/period-picker';
 import { Inline } from '@/components/ui/stack';
@@ -18,7 +18,6 @@ import { useNavigation, useParams } from '@/hooks/use-navigation';
 import { useRead } from '@/hooks/use-read';
 import { useScheduleWords } from '@/hooks/use-schedule-words';
 import { useSheet } from '@/hooks/use-sheet';
-import { capitalize } from '@/src/utils/format';
 import { ScheduleFrame } from '../schedule-frame';
 import { GenerateSheet } from '../templates/generate-sheet';
 import { DayList } from './day-list';
@@ -118,14 +117,14 @@ export function WeekPane({ location }: { location: Location }): ReactElement {
         </>
       }
     >
-      <Inline wrap>
+      <Inline gap="hair">
         <PeriodPicker
           unit="week"
           label={words.days(weekStart, shiftDay(weekStart, 6))}
           onStep={(direction) => showDay(shiftDay(weekStart, 7 * direction))}
         />
         {weekStart !== weekStartOf(location.today, location.firstWeekday) && (
-          <Chip label={capitalize(t('common.today'))} onPress={showDay} />
+          <IconButton icon="today-outline" label={t('schedule.week.this_week')} onPress={showDay} />
         )}
         <Chip
           role="checkbox"
