@@ -1,6 +1,6 @@
 import { daysOfWeek, isAwayOn } from '@bellwether/contract/schedule/rules';
 import type { Week } from '@bellwether/contract/schedule/schemas';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
@@ -8,6 +8,7 @@ import { useScheduleWords } from '@/hooks/use-schedule-words';
 import { DayStrip } from './day-strip';
 import { ShiftCard } from './shift-card';
 
+const SCREENFUL = 6;
 /** Once the list is this long, later days are left to the strip. */
 const ENOUGH_SHIFTS = 60;
 
@@ -20,18 +21,17 @@ interface Props {
   onOpen: (shiftId: string) => void;
 }
 
-/** The week on a phone: a strip of days, over the shifts from the chosen day on. */
-export function DayList({ week, weekStart, day: chosen, today, onChooseDay, onOpen }: Props): ReactElement {
+function Days({ week, weekStart, day: chosen, today, onOpen }: Props): ReactElement[] {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useScheduleWords();
-  const lastDay = week.shifts.filter(({ day }) => day >= chosen)[ENOUGH_SHIFTS]?.day;
-  const inOvertime = week.people.flatMap(({ name, hours, isOvertime }) =>
-    isOvertime && hours ? [`${name} (${words.hours(hours)})`] : [],
-  );
+  // What is in view is drawn first, and the rest without holding up taps.
+  const isWhole = useDeferredValue(true, false);
+  const ahead = week.shifts.filter(({ day }) => day >= chosen).slice(0, isWhole ? undefined : SCREENFUL);
+  const lastDay = ahead[(isWhole ? ENOUGH_SHIFTS : SCREENFUL) - 1]?.day;
 
   function renderDay(day: string): ReactElement {
-    const shifts = week.shifts.filter((shift) => shift.day === day);
+    const shifts = ahead.filter((shift) => shift.day === day);
     const away = week.people.filter(({ leave }) => isAwayOn(day, leave));
     return (
       <Fragment key={day}>
@@ -51,23 +51,28 @@ export function DayList({ week, weekStart, day: chosen, today, onChooseDay, onOp
     );
   }
 
+  return daysOfWeek(weekStart)
+    .filter((day) => day >= chosen && day <= (lastDay ?? day))
+    .map(renderDay);
+}
+
+/** The week on a phone: a strip of days, over the shifts from the chosen day on. */
+export function DayList(props: Props): ReactElement {
+  const { t } = useTranslation();
+  const words = useScheduleWords();
+  const { week, weekStart, day, today, onChooseDay } = props;
+  const inOvertime = week.people.flatMap(({ name, hours, isOvertime }) =>
+    isOvertime && hours ? [`${name} (${words.hours(hours)})`] : [],
+  );
   return (
     <>
-      <DayStrip
-        weekStart={weekStart}
-        day={chosen}
-        today={today}
-        shifts={week.shifts}
-        onChoose={onChooseDay}
-      />
+      <DayStrip weekStart={weekStart} day={day} today={today} shifts={week.shifts} onChoose={onChooseDay} />
       {inOvertime.length > 0 && (
         <Text variant="label" tone="warning">
           {t('schedule.week.overtime', { names: inOvertime.join(', ') })}
         </Text>
       )}
-      {daysOfWeek(weekStart)
-        .filter((day) => day >= chosen && day <= (lastDay ?? day))
-        .map(renderDay)}
+      <Days key={day} {...props} />
     </>
   );
 }

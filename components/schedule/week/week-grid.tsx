@@ -1,6 +1,6 @@
 import { daysOfWeek, isAwayOn, weekdayOf } from '@bellwether/contract/schedule/rules';
 import type { Shift, Week } from '@bellwether/contract/schedule/schemas';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -18,7 +18,8 @@ import type { ShiftSeed } from './shift-form-sheet';
 import { lookOf, statusOf } from './shift-status';
 import { WeekHours } from './week-hours';
 
-const PEOPLE_AT_FIRST = 25;
+const SCREENFUL = 6;
+const PAGE_SIZE = 25;
 
 interface Props {
   week: Week;
@@ -117,7 +118,9 @@ function PersonRow({
 export function WeekGrid(props: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const [shown, setShown] = useState(PEOPLE_AT_FIRST);
+  const [shown, setShown] = useState(PAGE_SIZE);
+  // What is in view is drawn first, and the rest without holding up taps.
+  const drawn = useDeferredValue(shown, SCREENFUL);
   const { week, weekStart, today, onAdd } = props;
   return (
     <>
@@ -136,7 +139,7 @@ export function WeekGrid(props: Props): ReactElement {
           ))}
         </View>
         {(onAdd || week.shifts.some(({ assigneeId }) => !assigneeId)) && <PersonRow {...props} />}
-        {week.people.slice(0, shown).map((person) => (
+        {week.people.slice(0, drawn).map((person) => (
           <PersonRow key={person.id} {...props} person={person} />
         ))}
       </Card>

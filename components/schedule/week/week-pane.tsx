@@ -95,7 +95,7 @@ export function WeekPane({ location }: { location: Location }): ReactElement {
     }
     const shared = { week: shown, weekStart, today: location.today, onOpen: setOpenShiftId };
     return isWide ? (
-      <WeekGrid {...shared} onAdd={addsInGrid ? setNewShift : undefined} />
+      <WeekGrid key={weekStart} {...shared} onAdd={addsInGrid ? setNewShift : undefined} />
     ) : (
       <DayList {...shared} day={day} onChooseDay={showDay} />
     );
