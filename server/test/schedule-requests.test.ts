@@ -1,3 +1,4 @@
+import { deleteMembership, updateMembership } from '@bellwether/contract/people/routes';
 import * as requests from '@bellwether/contract/schedule/request-routes';
 import {
   deleteShift,
@@ -9,7 +10,6 @@ import {
 } from '@bellwether/contract/schedule/routes';
 import { describe, expect, vi } from 'vitest';
 import { MINUTE_MS } from '../src/core/calendar';
-import { schedule } from '../src/features/schedule';
 import { watchCoverage } from '../src/features/schedule/watch-coverage';
 import { test } from './support/fixtures';
 import {
@@ -17,6 +17,7 @@ import {
   askForDayOff,
   claimedRequest,
   limitJobs,
+  membershipOf,
   MONDAY,
   nextWeek,
   openRequest,
@@ -342,16 +343,13 @@ describe('time off', () => {
 test("leaving opens someone's coming shifts there, and drops their claims and pending time off", async ({
   company,
 }) => {
-  const { server, harbor, manager, colleague } = company;
+  const { harbor, manager, colleague } = company;
   const worked = await addShift(company, { day: '2027-01-20', assigneeId: colleague.id });
   await addShift(company, { day: TUESDAY, assigneeId: colleague.id });
   await claimedRequest(company);
   await askForDayOff(company, colleague);
   await takeNews(company);
-  await server.write(async (work) => {
-    await work.db.deleteFrom('memberships').where('userId', '=', colleague.id).execute();
-    await schedule.onLeft!(work, { userId: colleague.id, locationId: harbor.id });
-  });
+  await manager.call(deleteMembership, await membershipOf(company, colleague));
   expect(await shiftsNextWeek(company)).toMatchObject([{ coverage: { state: 'open' } }, { state: 'open' }]);
   expect(
     (await manager.call(getWeek, { locationId: harbor.id, weekStart: '2027-01-18' })).shifts,
@@ -359,4 +357,11 @@ test("leaving opens someone's coming shifts there, and drops their claims and pe
   expect((await manager.call(requests.listTimeOff)).items).toMatchObject([{ state: 'cancelled' }]);
   expect(await takeNews(company)).toEqual({ Dee: ['shift_open'], Sam: ['shift_open', 'coverage_reopened'] });
   expect(await manager.call(updateShift, { id: worked.id, endTime: '16:00' })).toMatchObject({ hours: 7 });
+});
+
+test('someone who is made an admin keeps their shifts', async ({ company }) => {
+  const { admin, manager } = company;
+  await addShift(company, { assigneeId: manager.id });
+  await admin.call(updateMembership, { ...(await membershipOf(company, manager)), role: 'admin' });
+  expect(await shiftsNextWeek(company)).toMatchObject([{ assigneeId: manager.id }]);
 });
