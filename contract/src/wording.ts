@@ -5,6 +5,8 @@ import { accessRequestsWording } from './access-requests/wording';
 import { authWording } from './auth/wording';
 import { chatWording } from './chat/wording';
 import { dashboardWording } from './dashboard/wording';
+import { educationWording } from './education/wording';
+import { suppliesWording } from './supplies/wording';
 import { filesWording } from './files/wording';
 import { goalsWording } from './goals/wording';
 import { locationsWording } from './locations/wording';
@@ -21,6 +23,8 @@ export const wordings = [
   authWording,
   chatWording,
   dashboardWording,
+  educationWording,
+  suppliesWording,
   filesWording,
   goalsWording,
   locationsWording,

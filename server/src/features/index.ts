@@ -6,6 +6,7 @@ import { profile } from './profile';
 import { auth } from './auth';
 import { chat } from './chat';
 import { dashboard } from './dashboard';
+import { education } from './education';
 import { files } from './files';
 import { goals } from './goals';
 import { locations } from './locations';
@@ -14,6 +15,7 @@ import { notifications } from './notifications';
 import { people } from './people';
 import { sources } from './sources';
 import { schedule } from './schedule';
+import { supplies } from './supplies';
 import { system } from './system';
 
 // prettier-ignore
@@ -25,6 +27,7 @@ export const features: Feature[] = [
   auth,
   chat,
   dashboard,
+  education,
   files,
   goals,
   locations,
@@ -33,5 +36,6 @@ export const features: Feature[] = [
   people,
   sources,
   schedule,
+  supplies,
   system,
 ];

@@ -51,3 +51,23 @@ export async function findHolders(
 export function locationsWith({ grants }: Rights, permission: Permission): string[] {
   return grants.filter((grant) => grant.permissions.includes(permission)).map((grant) => grant.locationId);
 }
+
+/** Whether these rights hold the permission at a row's `location_id`. */
+export function heldAtRow(rights: Rights, permission: Permission): RawBuilder<boolean> {
+  return rights.isAdmin ? sql<boolean>`true` : sql<boolean>`location_id = any(${locationsWith(rights, permission)})`;
+}
+
+/** Who decides on someone's request: the location's other holders of the permission or, with none, the admins. */
+export async function findApprovers(
+  db: Db,
+  permission: Permission,
+  locationId: string,
+  requesterId: string,
+): Promise<string[]> {
+  for (const admins of ['never', 'always'] as const) {
+    const holders = await findHolders(db, permission, locationId, { admins });
+    const others = holders.filter((id) => id !== requesterId);
+    if (others.length > 0) return others;
+  }
+  return [];
+}

@@ -17,7 +17,7 @@ export const sendPush: Job<{ userIds: string[]; subject: Subject; payload: PushP
 
 /** Tells these people, apart from whoever caused it, once the write commits. */
 export async function notify(
-  work: Writing & { actor?: Actor },
+  work: Writing & { actor?: Pick<Actor, 'id'> },
   recipientIds: readonly string[],
   { category, shiftStart = null, ...payload }: PushPayload & Subject,
 ): Promise<void> {

@@ -1,10 +1,8 @@
-import { can, type Permission, type Rights } from '@bellwether/contract/permissions';
+import { can, type Rights } from '@bellwether/contract/permissions';
 import type { Shift } from '@bellwether/contract/schedule/schemas';
-import { sql, type RawBuilder } from 'kysely';
-import { findHolders } from '../../core/access/rights';
 import { lockByName } from '../../core/database/expressions';
 import { notFound } from '../../core/refusal';
-import type { Reading, Scope, Work, Writing } from '../../core/runtime';
+import type { Reading, Work, Writing } from '../../core/runtime';
 import { loadLocation, type StoredLocation } from '../locations';
 import { loadShift } from './queries';
 
@@ -48,27 +46,4 @@ export async function lockShiftFor(
   const shift = await loadShift(work, id);
   if (!maySee(work.actor, shift)) throw notFound();
   return { location, shift };
-}
-
-/** Whether these rights hold the permission at a row's location. */
-export function heldAtRow({ isAdmin, grants }: Rights, permission: Permission): RawBuilder<boolean> {
-  const held = grants.filter(({ permissions }) => permissions.includes(permission));
-  return isAdmin
-    ? sql<boolean>`true`
-    : sql<boolean>`location_id = any(${held.map(({ locationId }) => locationId)})`;
-}
-
-/** Who decides on someone's request: the location's other approvers or, with none, the admins. */
-export async function findApprovers(
-  { db }: Scope,
-  locationId: string,
-  requesterId: string,
-): Promise<string[]> {
-  for (const admins of ['never', 'always'] as const) {
-    const others = (await findHolders(db, 'schedule.approve', locationId, { admins })).filter(
-      (id) => id !== requesterId,
-    );
-    if (others.length > 0) return others;
-  }
-  return [];
 }

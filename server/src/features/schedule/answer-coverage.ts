@@ -1,8 +1,9 @@
 import { can } from '@bellwether/contract/permissions';
 import type { CoverageRequest } from '@bellwether/contract/schedule/schemas';
+import { findApprovers } from '../../core/access/rights';
 import { conflict, forbidden, invalid } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
-import { findApprovers, lockScheduleOf } from './access';
+import { lockScheduleOf } from './access';
 import { loadCoverage } from './coverage-queries';
 import { liveRequestOf, reopenRequest, takeStep, tellOfCoverage, type LiveRequest } from './coverage-steps';
 import { requireAssignable, requireTakeable } from './eligibility';
@@ -26,7 +27,7 @@ function answer<Input = object>(
 }
 
 const approversOf = (work: Work, { coverage }: LiveRequest): Promise<string[]> =>
-  findApprovers(work, coverage.locationId, coverage.requesterId);
+  findApprovers(work.db, 'schedule.approve', coverage.locationId, coverage.requesterId);
 
 async function handOver(work: Work, request: LiveRequest, coverId: string): Promise<void> {
   const { requesterId, coverId: claimerId } = request.coverage;

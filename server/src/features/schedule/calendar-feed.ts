@@ -5,14 +5,13 @@ import { readCalendarFeed } from '@bellwether/contract/schedule/routes';
 import { standardJobKey } from '@bellwether/contract/schedule/rules';
 import type { CalendarFeed } from '@bellwether/contract/schedule/schemas';
 import { ICalCalendar } from 'ical-generator';
-import { loadRights } from '../../core/access/rights';
+import { loadRights, heldAtRow } from '../../core/access/rights';
 import { after, DAY_MS, HOUR_MS, localDay } from '../../core/calendar';
 import { appLink, mailLanguage } from '../../core/mail';
 import { notFound } from '../../core/refusal';
 import type { Reading, Scope, Work } from '../../core/runtime';
 import { hashCode, newCode } from '../../core/secret-codes';
 import { word } from '../../core/wording';
-import { heldAtRow } from './access';
 
 const HISTORY_MS = 60 * DAY_MS;
 

@@ -1,7 +1,8 @@
 import type { Shift } from '@bellwether/contract/schedule/schemas';
+import { findApprovers } from '../../core/access/rights';
 import { conflict } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
-import { findApprovers, lockShiftFor } from './access';
+import { lockShiftFor } from './access';
 import { requireTakeable } from './eligibility';
 import { tellOfShift } from './notices';
 import { changeShifts, theOnly } from './write-shifts';
@@ -17,7 +18,7 @@ export async function pickUpShift(work: Work, id: string): Promise<Shift> {
     assigneeId: actor.id,
     state: 'published',
   });
-  await tellOfShift(work, await findApprovers(work, location.id, actor.id), {
+  await tellOfShift(work, await findApprovers(work.db, 'schedule.approve', location.id, actor.id), {
     type: 'shift_picked_up',
     location,
     shift,

@@ -1,7 +1,8 @@
 import type { CoverageRequest, NewCoverageRequest } from '@bellwether/contract/schedule/schemas';
+import { findApprovers } from '../../core/access/rights';
 import { conflict, forbidden } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
-import { findApprovers, lockShiftFor } from './access';
+import { lockShiftFor } from './access';
 import { loadCoverage } from './coverage-queries';
 import { recordStep, tellOfCoverage } from './coverage-steps';
 import { findCovers, findTakers } from './eligibility';
@@ -40,7 +41,7 @@ export async function requestCoverage(
   } else {
     await tellOfCoverage(
       work,
-      [...asked, ...(await findApprovers(work, location.id, actor.id))],
+      [...asked, ...(await findApprovers(work.db, 'schedule.approve', location.id, actor.id))],
       'coverage_requested',
       request,
     );

@@ -3,11 +3,12 @@ import type { RequestQuery } from '@bellwether/contract/schedule/request-routes'
 import { fallsInLeave } from '@bellwether/contract/schedule/rules';
 import type { Shift, TimeOffRequest } from '@bellwether/contract/schedule/schemas';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { heldAtRow } from '../../core/access/rights';
 import type { DB } from '../../core/database/generated-types';
 import { fetchPage } from '../../core/database/paging';
 import { notFound } from '../../core/refusal';
 import type { Reading, Scope } from '../../core/runtime';
-import { heldAtRow, maySee } from './access';
+import { maySee } from './access';
 import { loadShiftsAhead, personIn } from './queries';
 
 export type TimeOffRow = Omit<TimeOffRequest, 'affectedShifts'>;

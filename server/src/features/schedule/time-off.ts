@@ -1,10 +1,11 @@
 import { isWithdrawable, mayDecideTimeOff } from '@bellwether/contract/schedule/rules';
 import type { NewTimeOff, TimeOffRequest } from '@bellwether/contract/schedule/schemas';
+import { findApprovers } from '../../core/access/rights';
 import { conflict, forbidden, invalid, Refusal } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
 import { loadLocation, type StoredLocation } from '../locations';
 import { notify } from '../notifications';
-import { findApprovers, lockPeople, lockScheduleOf, maySee } from './access';
+import { lockPeople, lockScheduleOf, maySee } from './access';
 import { REQUESTS_PATH } from './notices';
 import { loadShiftsAhead } from './queries';
 import { releaseShifts } from './release-shifts';
@@ -23,7 +24,7 @@ async function tellOfTimeOff(
   { user, from, to, state }: TimeOffRow,
 ): Promise<void> {
   const isDecision = state === 'approved' || state === 'denied';
-  await notify(work, isDecision ? [user.id] : await findApprovers(work, location.id, user.id), {
+  await notify(work, isDecision ? [user.id] : await findApprovers(work.db, 'schedule.approve', location.id, user.id), {
     type: `time_off_${state}`,
     category: 'approvals',
     path: REQUESTS_PATH,

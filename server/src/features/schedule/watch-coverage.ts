@@ -1,7 +1,8 @@
+import { findApprovers } from '../../core/access/rights';
 import { HOUR_MS, MINUTE_MS } from '../../core/calendar';
 import type { Job, Scope, Writing } from '../../core/runtime';
 import { transact } from '../../core/transact';
-import { findApprovers, lockSchedule } from './access';
+import { lockSchedule } from './access';
 import { endRequestFor, liveRequestOf, tellOfCoverage, type LiveRequest } from './coverage-steps';
 import { findCovers } from './eligibility';
 import { loadShifts } from './queries';
@@ -33,7 +34,7 @@ export async function alertManagers(work: Writing, request: LiveRequest): Promis
     .slice(0, NAMES_IN_ALERT)
     .map(({ name }) => name)
     .join(', ');
-  const managers = await findApprovers(work, location.id, coverage.requesterId);
+  const managers = await findApprovers(work.db, 'schedule.approve', location.id, coverage.requesterId);
   await tellOfCoverage(work, managers, names ? 'sick_call_unclaimed' : 'sick_call_nobody_free', request, {
     names,
   });

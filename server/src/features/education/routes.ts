@@ -1,0 +1,26 @@
+import * as routes from '@bellwether/contract/education/routes';
+import type { Endpoint } from '../../core/runtime';
+import { serve, serveWrite } from '../../core/serve';
+import { changeCredits } from './change-credits';
+import { confirmCompletion, markCompletion } from './complete-module';
+import { listBalances, listCreditEntries, loadBalanceFor } from './credit-queries';
+import { loadTrainingTable } from './load-table';
+import { dismissCompletion, undoCompletion } from './remove-completion';
+import { createModule, deleteModule, updateModule } from './save-module';
+
+export const endpoints: Endpoint[] = [
+  serve(routes.getTrainingTable, (reading, { locationId }) => loadTrainingTable(reading, locationId)),
+  serveWrite(routes.createModule, createModule),
+  serveWrite(routes.updateModule, (work, { id, ...changes }) => updateModule(work, id, changes)),
+  serveWrite(routes.deleteModule, (work, { id }) => deleteModule(work, id)),
+
+  serveWrite(routes.markCompletion, markCompletion),
+  serveWrite(routes.confirmCompletion, (work, { id }) => confirmCompletion(work, id)),
+  serveWrite(routes.dismissCompletion, (work, { id }) => dismissCompletion(work, id)),
+  serveWrite(routes.undoCompletion, (work, { id }) => undoCompletion(work, id)),
+
+  serve(routes.listBalances, listBalances),
+  serve(routes.getBalance, (reading, { id }) => loadBalanceFor(reading, id)),
+  serve(routes.listCreditEntries, listCreditEntries),
+  serveWrite(routes.changeCredits, changeCredits),
+];

@@ -1,0 +1,51 @@
+import type { InventoryItem, StockChange, StockCount } from '@bellwether/contract/supplies/schemas';
+import { sql, type Expression } from 'kysely';
+import { conflict } from '../../core/refusal';
+import type { Work } from '../../core/runtime';
+import { tellIfTurnedLow } from './low-stock';
+import { ITEM_FIELDS, loadItemFor } from './queries';
+
+interface Movement {
+  kind: 'change' | 'count';
+  quantity: number | Expression<number>;
+  reason: string;
+}
+
+/** PostgreSQL does the arithmetic, so that 0.1 and 0.2 make 0.3. */
+async function moveStock(
+  work: Work,
+  before: InventoryItem,
+  { kind, quantity, reason }: Movement,
+): Promise<InventoryItem> {
+  const after = await work.db
+    .updateTable('inventoryItems')
+    .set({ quantity })
+    .where('id', '=', before.id)
+    .returning(ITEM_FIELDS)
+    .executeTakeFirstOrThrow();
+  await work.db
+    .insertInto('inventoryAdjustments')
+    .values({
+      kind,
+      reason,
+      itemId: before.id,
+      delta: sql`${after.quantity}::numeric - ${before.quantity}::numeric`,
+      quantityAfter: after.quantity,
+      userId: work.actor.id,
+      createdAt: work.now,
+    })
+    .execute();
+  work.record(kind === 'count' ? 'inventory_item.counted' : 'inventory_item.adjusted', { before, after });
+  await tellIfTurnedLow(work, before, after);
+  return after;
+}
+
+export async function adjustStock(work: Work, id: string, { delta, reason }: StockChange): Promise<InventoryItem> {
+  const item = await loadItemFor(work, id, { lock: true });
+  if (-delta > item.quantity) throw conflict('stock_insufficient', { quantity: item.quantity });
+  return moveStock(work, item, { kind: 'change', quantity: sql`quantity + ${delta}`, reason });
+}
+
+export async function countStock(work: Work, id: string, count: StockCount): Promise<InventoryItem> {
+  return moveStock(work, await loadItemFor(work, id, { lock: true }), { kind: 'count', ...count });
+}

@@ -1,0 +1,24 @@
+import * as routes from '@bellwether/contract/supplies/routes';
+import { sendCsv } from '../../core/http/send-csv';
+import type { Endpoint } from '../../core/runtime';
+import { serve, serveWrite } from '../../core/serve';
+import { adjustStock, countStock } from './adjust-stock';
+import { countLowItems, tabulateShoppingList } from './low-stock';
+import { listAdjustments, listInventory, loadItemFor } from './queries';
+import { createItem, deleteItem, updateItem } from './save-item';
+
+export const endpoints: Endpoint[] = [
+  serve(routes.listInventory, listInventory),
+  serve(routes.countLowItems, (reading, { locationId }) => countLowItems(reading, locationId)),
+  serve(routes.exportShoppingList, async (reading, { locationId }, { reply, language }) =>
+    sendCsv(reply, 'shopping-list.csv', await tabulateShoppingList(reading, locationId, language)),
+  ),
+  serve(routes.getItem, (reading, { id }) => loadItemFor(reading, id)),
+  serveWrite(routes.createItem, createItem),
+  serveWrite(routes.updateItem, (work, { id, ...changes }) => updateItem(work, id, changes)),
+  serveWrite(routes.deleteItem, (work, { id }) => deleteItem(work, id)),
+
+  serve(routes.listAdjustments, (reading, { id, ...paging }) => listAdjustments(reading, id, paging)),
+  serveWrite(routes.adjustStock, (work, { id, ...change }) => adjustStock(work, id, change)),
+  serveWrite(routes.countStock, (work, { id, ...count }) => countStock(work, id, count)),
+];
