@@ -9,7 +9,8 @@ const formatters: Record<string, Formatter> = {
       day: 'numeric',
       timeZone: 'UTC',
     }),
-  date: (day, locale) => new Date(`${day}T12:00:00Z`).toLocaleDateString(locale, { dateStyle: 'medium', timeZone: 'UTC' }),
+  date: (day, locale) =>
+    new Date(`${day}T12:00:00Z`).toLocaleDateString(locale, { dateStyle: 'medium', timeZone: 'UTC' }),
   time: (time, locale) =>
     new Date(`2000-01-01T${time}:00Z`).toLocaleTimeString(locale, {
       hour: 'numeric',

@@ -71,7 +71,8 @@ export const educationWording = inBothLanguages(
       training_in_future: 'Elige un día que no sea futuro.',
       training_done: 'Este módulo ya está completado.',
       training_renewal_early: 'Este módulo ya está completado. Se puede renovar a partir del {{day, date}}.',
-      credits_insufficient: 'Un gasto no puede dejar el saldo por debajo de 0. El saldo es {{balance, number}}.',
+      credits_insufficient:
+        'Un gasto no puede dejar el saldo por debajo de 0. El saldo es {{balance, number}}.',
     },
     audit: {
       training_module: {

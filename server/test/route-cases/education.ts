@@ -5,7 +5,10 @@ import { routeCase } from '../support/route-case';
 
 const atHarbor = ({ harbor }: Company) => ({ locationId: harbor.id });
 const aModule = async (company: Company) => ({ id: (await addModule(company, atHarbor(company))).id });
-const forDesk = async (company: Company) => ({ moduleId: (await addModule(company)).id, userId: company.desk.id });
+const forDesk = async (company: Company) => ({
+  moduleId: (await addModule(company)).id,
+  userId: company.desk.id,
+});
 const markedBy = (who: 'desk' | 'manager') => async (company: Company) => ({
   id: (await company[who].call(routes.markCompletion, await forDesk(company))).id,
 });

@@ -15,6 +15,10 @@ export default [
   routeCase(routes.updateItem, async (company) => ({ ...(await anItem(company)), lowStockAt: 3 })),
   routeCase(routes.deleteItem, anItem),
   routeCase(routes.listAdjustments, anItem),
-  routeCase(routes.adjustStock, async (company) => ({ ...(await anItem(company)), delta: -1, reason: 'Torn' })),
+  routeCase(routes.adjustStock, async (company) => ({
+    ...(await anItem(company)),
+    delta: -1,
+    reason: 'Torn',
+  })),
   routeCase(routes.countStock, async (company) => ({ ...(await anItem(company)), quantity: 4 })),
 ];

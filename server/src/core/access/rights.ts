@@ -54,7 +54,9 @@ export function locationsWith({ grants }: Rights, permission: Permission): strin
 
 /** Whether these rights hold the permission at a row's `location_id`. */
 export function heldAtRow(rights: Rights, permission: Permission): RawBuilder<boolean> {
-  return rights.isAdmin ? sql<boolean>`true` : sql<boolean>`location_id = any(${locationsWith(rights, permission)})`;
+  return rights.isAdmin
+    ? sql<boolean>`true`
+    : sql<boolean>`location_id = any(${locationsWith(rights, permission)})`;
 }
 
 /** Who decides on someone's request: the location's other holders of the permission or, with none, the admins. */

@@ -80,7 +80,9 @@ export async function loadModuleFor(
   const query = db.selectFrom('trainingModules').selectAll().where('id', '=', id);
   const module = await (purpose === 'edit' ? query.forUpdate() : query).executeTakeFirstOrThrow(notFound);
   const isAllowed =
-    purpose === 'edit' ? mayEditModule(actor, module) : can(actor, 'training.view', module.locationId ?? undefined);
+    purpose === 'edit'
+      ? mayEditModule(actor, module)
+      : can(actor, 'training.view', module.locationId ?? undefined);
   if (!isAllowed) throw forbidden();
   return module;
 }

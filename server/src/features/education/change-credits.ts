@@ -22,7 +22,10 @@ export async function enterCredits(
   return { ...after, kind: terms.kind, createdByName: actor.name };
 }
 
-export async function changeCredits(work: Work, { userId, delta, reason }: NewCreditEntry): Promise<CreditEntry> {
+export async function changeCredits(
+  work: Work,
+  { userId, delta, reason }: NewCreditEntry,
+): Promise<CreditEntry> {
   const learner = await reachLearner(work, userId, 'credits.award');
   requireSomeoneElse(work, learner);
   await lockLearner(work, learner);

@@ -4,7 +4,14 @@ import { localDay } from '../../core/calendar';
 import { anyOf } from '../../core/database/expressions';
 import { conflict, invalid } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
-import { COMPLETION_FIELDS, lockCompletion, lockEnrolment, requireSomeoneElse, type Enrolment, type Learner } from './access';
+import {
+  COMPLETION_FIELDS,
+  lockCompletion,
+  lockEnrolment,
+  requireSomeoneElse,
+  type Enrolment,
+  type Learner,
+} from './access';
 import { enterCredits } from './change-credits';
 import { recordFor, tellManagers, tellOfModule } from './notices';
 
@@ -39,8 +46,15 @@ async function confirm(
 
 /** For someone who works in several time zones, the day of the one that is furthest ahead. */
 async function todayOf(work: Work, { locationIds }: Learner): Promise<string> {
-  const zones = await work.db.selectFrom('locations').select('timezone').distinct().where('id', '=', anyOf(locationIds)).execute();
-  return zones.map(({ timezone }) => localDay(work.now, timezone)).reduce((latest, day) => (day > latest ? day : latest));
+  const zones = await work.db
+    .selectFrom('locations')
+    .select('timezone')
+    .distinct()
+    .where('id', '=', anyOf(locationIds))
+    .execute();
+  return zones
+    .map(({ timezone }) => localDay(work.now, timezone))
+    .reduce((latest, day) => (day > latest ? day : latest));
 }
 
 function requireRenewal(confirmed: TrainingCompletion, completedOn: string): void {

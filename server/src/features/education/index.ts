@@ -22,7 +22,11 @@ export const education: Feature = {
     training_modules: await db
       .selectFrom('trainingModules')
       .select(['id', 'title'])
-      .where('id', 'in', db.selectFrom('trainingCompletions').select('moduleId').where('userId', '=', actor.id))
+      .where(
+        'id',
+        'in',
+        db.selectFrom('trainingCompletions').select('moduleId').where('userId', '=', actor.id),
+      )
       .execute(),
   }),
   userColumns: {

@@ -22,7 +22,9 @@ export async function loadTrainingTable({ db, actor }: Reading, locationId: stri
       .orderBy('id')
       .execute(),
   ]);
-  const trainees = new Map(people.map((person): [string, Trainee] => [person.id, { ...person, completions: [] }]));
+  const trainees = new Map(
+    people.map((person): [string, Trainee] => [person.id, { ...person, completions: [] }]),
+  );
   const completions = await db
     .selectFrom('trainingCompletions as completion')
     .leftJoin('users as approver', 'approver.id', 'approvedBy')

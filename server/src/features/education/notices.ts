@@ -42,7 +42,12 @@ export async function tellManagers(
   const told: string[] = [];
   for (const locationId of locationIds) {
     const managers = await findApprovers(work.db, 'training.manage', locationId, work.actor.id);
-    await tellOfModule(work, managers.filter((id) => !told.includes(id)), locationId, notice);
+    await tellOfModule(
+      work,
+      managers.filter((id) => !told.includes(id)),
+      locationId,
+      notice,
+    );
     told.push(...managers);
   }
 }

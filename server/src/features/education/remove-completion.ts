@@ -42,7 +42,11 @@ export async function undoCompletion(work: Work, id: string): Promise<Done> {
     .where((row) => row.and({ moduleId: module.id, userId: learner.id, state: 'renewed' }))
     .orderBy('completedOn', 'desc')
     .limit(1);
-  await work.db.updateTable('trainingCompletions').set({ state: 'confirmed' }).where('id', '=', previous).execute();
+  await work.db
+    .updateTable('trainingCompletions')
+    .set({ state: 'confirmed' })
+    .where('id', '=', previous)
+    .execute();
   if (completion.credits > 0)
     await enterCredits(work, learner, { kind: 'reversal', delta: -completion.credits, reason: module.title });
   return DONE;

@@ -8,13 +8,21 @@ import { loadModuleFor } from './access';
 
 export async function createModule(work: Work, module: NewModule): Promise<TrainingModule> {
   if (!mayEditModule(work.actor, module)) throw forbidden();
-  const after = await work.db.insertInto('trainingModules').values(module).returningAll().executeTakeFirstOrThrow();
+  const after = await work.db
+    .insertInto('trainingModules')
+    .values(module)
+    .returningAll()
+    .executeTakeFirstOrThrow();
   work.record('training_module.created', { after });
   return after;
 }
 
 /** A new term holds for past completions too. New credits hold only from now on. */
-export async function updateModule(work: Work, id: string, changes: Partial<ModuleTerms>): Promise<TrainingModule> {
+export async function updateModule(
+  work: Work,
+  id: string,
+  changes: Partial<ModuleTerms>,
+): Promise<TrainingModule> {
   const before = await loadModuleFor(work, id, 'edit');
   const after = await work.db
     .updateTable('trainingModules')
@@ -24,7 +32,11 @@ export async function updateModule(work: Work, id: string, changes: Partial<Modu
     .executeTakeFirstOrThrow();
   const { validMonths } = after;
   if (validMonths !== before.validMonths)
-    await work.db.updateTable('trainingCompletions').set({ validMonths }).where('moduleId', '=', id).execute();
+    await work.db
+      .updateTable('trainingCompletions')
+      .set({ validMonths })
+      .where('moduleId', '=', id)
+      .execute();
   work.record('training_module.updated', { before, after });
   return after;
 }

@@ -24,13 +24,17 @@ async function tellOfTimeOff(
   { user, from, to, state }: TimeOffRow,
 ): Promise<void> {
   const isDecision = state === 'approved' || state === 'denied';
-  await notify(work, isDecision ? [user.id] : await findApprovers(work.db, 'schedule.approve', location.id, user.id), {
-    type: `time_off_${state}`,
-    category: 'approvals',
-    path: REQUESTS_PATH,
-    locationId: location.id,
-    values: { name: user.name, location: location.name, from, to, ...(from === to && { context: 'day' }) },
-  });
+  await notify(
+    work,
+    isDecision ? [user.id] : await findApprovers(work.db, 'schedule.approve', location.id, user.id),
+    {
+      type: `time_off_${state}`,
+      category: 'approvals',
+      path: REQUESTS_PATH,
+      locationId: location.id,
+      values: { name: user.name, location: location.name, from, to, ...(from === to && { context: 'day' }) },
+    },
+  );
 }
 
 /** Files nothing where a pending or approved request already takes in these days. */

@@ -40,7 +40,11 @@ async function moveStock(
   return after;
 }
 
-export async function adjustStock(work: Work, id: string, { delta, reason }: StockChange): Promise<InventoryItem> {
+export async function adjustStock(
+  work: Work,
+  id: string,
+  { delta, reason }: StockChange,
+): Promise<InventoryItem> {
   const item = await loadItemFor(work, id, { lock: true });
   if (-delta > item.quantity) throw conflict('stock_insufficient', { quantity: item.quantity });
   return moveStock(work, item, { kind: 'change', quantity: sql`quantity + ${delta}`, reason });

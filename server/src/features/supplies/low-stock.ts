@@ -52,15 +52,23 @@ export async function tabulateShoppingList(
 }
 
 /** Managers hear when an item crosses its level, and not again until it has been restocked. */
-export async function tellIfTurnedLow(work: Work, before: InventoryItem, after: InventoryItem): Promise<void> {
+export async function tellIfTurnedLow(
+  work: Work,
+  before: InventoryItem,
+  after: InventoryItem,
+): Promise<void> {
   if (before.isLow || !after.isLow) return;
   const { id, locationId, name, quantity, unit } = after;
   const location = await loadLocation(work, locationId);
-  await notify(work, await findHolders(work.db, 'inventory.manage', locationId, { admins: 'if nobody else' }), {
-    type: 'stock_low',
-    category: 'supplies',
-    path: `/supplies/items/${id}`,
-    locationId,
-    values: { name, quantity, unit, location: location.name },
-  });
+  await notify(
+    work,
+    await findHolders(work.db, 'inventory.manage', locationId, { admins: 'if nobody else' }),
+    {
+      type: 'stock_low',
+      category: 'supplies',
+      path: `/supplies/items/${id}`,
+      locationId,
+      values: { name, quantity, unit, location: location.name },
+    },
+  );
 }

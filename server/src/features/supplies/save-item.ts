@@ -26,7 +26,11 @@ export async function createItem(work: Work, item: NewItem): Promise<InventoryIt
   return after;
 }
 
-export async function updateItem(work: Work, id: string, changes: Partial<ItemTerms>): Promise<InventoryItem> {
+export async function updateItem(
+  work: Work,
+  id: string,
+  changes: Partial<ItemTerms>,
+): Promise<InventoryItem> {
   const before = await loadItemFor(work, id, { lock: true });
   const after = await work.db
     .updateTable('inventoryItems')
