@@ -13,6 +13,7 @@ import { locationsWording } from './locations/wording';
 import { membersWording } from './members/wording';
 import { notificationsWording } from './notifications/wording';
 import { peopleWording } from './people/wording';
+import { recoveriesWording } from './recoveries/wording';
 import { sourcesWording } from './sources/wording';
 import { scheduleWording } from './schedule/wording';
 import { commonWording } from './common-wording';
@@ -31,6 +32,7 @@ export const wordings = [
   membersWording,
   notificationsWording,
   peopleWording,
+  recoveriesWording,
   sourcesWording,
   scheduleWording,
   accessRequestsWording,

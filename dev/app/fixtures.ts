@@ -43,7 +43,13 @@ function lapsedMember(id: string): Member {
     lastContactByName: null,
     doNotContact: false,
   };
-  const membership = { plan: 'Unlimited', dues: 159, joinedOn: '2025-03-04', frozenUntil: null };
+  const membership = {
+    plan: 'Unlimited',
+    dues: 159,
+    billingPeriod: null,
+    joinedOn: '2025-03-04',
+    frozenUntil: null,
+  };
   return {
     ...uncontacted,
     ...membership,
@@ -53,6 +59,7 @@ function lapsedMember(id: string): Member {
     name: LAPSED_NAMES[Number(id)] ?? '',
     status: 'lapsed',
     lastVisit: '2026-12-18',
+    slipping: null,
     dueOn: '2027-01-18',
     email: null,
     phone: '(202) 555-0101',
@@ -99,6 +106,7 @@ export function serveFixtures({ answer }: InMemoryServer): void {
   answer(countMembers, () => ({
     lapsed: LAPSED_NAMES.length,
     frozen: 0,
+    slipping: 0,
     due: LAPSED_NAMES.length,
     hasMembers: true,
     hasVisitData: true,

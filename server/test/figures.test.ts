@@ -1,13 +1,15 @@
 import { exportPortfolio, getDashboard, getPortfolio } from '@bellwether/contract/dashboard/routes';
 import { createGoal, deleteGoal, listGoals, updateGoal } from '@bellwether/contract/goals/routes';
 import { shiftMonth } from '@bellwether/contract/days';
-import { logContact } from '@bellwether/contract/members/routes';
+import { logContact, voidContactLog } from '@bellwether/contract/members/routes';
 import * as fc from 'fast-check';
 import { describe, expect } from 'vitest';
 import { HOUR_MS } from '../src/core/calendar';
+import { keepShortfalls } from '../src/features/goals/shortfalls';
 import type { Company } from './support/company';
 import { test } from './support/fixtures';
-import { addMember } from './support/members';
+import { addMember, logCall } from './support/members';
+import { addSource } from './support/sources';
 
 function goalsAt({ server, harbor, admin }: Company, locationId = harbor.id) {
   return {
@@ -49,20 +51,47 @@ describe('rollover', () => {
       rollover: fc.nat(4),
       target: fc.integer({ min: 1, max: 100 }),
       sold: fc.integer({ min: -10, max: 150 }),
+      jobRuns: fc.boolean(),
     });
     const property = fc.asyncProperty(fc.array(month, { minLength: 4, maxLength: 8 }), async (months) => {
       for (const table of ['goals', 'dailyMetrics'] as const) await db.deleteFrom(table).execute();
       let carried = 0;
-      for (const [index, { hasGoal, rollover, target, sold }] of months.entries()) {
+      for (const [index, { hasGoal, rollover, target, sold, jobRuns }] of months.entries()) {
         const current = shiftMonth('2027-01', index);
         clock.set(`${current}-15T15:00:00Z`);
         await sell(`${current}-10`, sold);
         if (hasGoal) await set(current, target, rollover > 0);
+        if (jobRuns) await company.server.runJob(keepShortfalls);
         expect((await goalOf(current))?.carriedIn).toBe(hasGoal ? carried : undefined);
         carried = hasGoal && rollover ? Math.max(0, target + carried - sold) : 0;
       }
     });
     await fc.assert(property, { seed: 2027, numRuns: 15 });
+  });
+
+  test('follows a late export, a queued log and a void, however long ago the month closed', async ({
+    company,
+  }) => {
+    const { server, harbor, admin, desk } = company;
+    const member = await addMember(server, harbor);
+    for (const month of ['2027-01', '2027-02', '2027-03'])
+      for (const metric of ['sales_amount', 'contacts'] as const)
+        await admin.call(createGoal, { locationId: harbor.id, month, metric, target: 100, rollover: true });
+    const mistake = await logCall(desk, member, 'no_answer');
+    server.clock.set('2027-03-03T15:00:00Z');
+    async function carriedAfter(change: () => unknown) {
+      await server.runJob(keepShortfalls);
+      await change();
+      return (await admin.call(listGoals, { locationId: harbor.id })).items.map((goal) => goal.carriedIn);
+    }
+
+    expect(await carriedAfter(() => {})).toEqual([200, 199]);
+    const sales = await addSource(company, 'sales');
+    expect(await carriedAfter(() => sales.upload('Sale Date,Amount\n2027-01-30,40.5'))).toEqual([159.5, 199]);
+    expect(
+      await carriedAfter(() => logCall(desk, member, 'no_answer', { createdAt: '2027-02-28T15:00:00Z' })),
+    ).toEqual([159.5, 198]);
+    expect(await carriedAfter(() => desk.call(voidContactLog, { id: mistake.id }))).toEqual([159.5, 199]);
   });
 });
 

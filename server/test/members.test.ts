@@ -2,12 +2,11 @@ import { getDashboard } from '@bellwether/contract/dashboard/routes';
 import { createGoal, listGoals } from '@bellwether/contract/goals/routes';
 import * as routes from '@bellwether/contract/members/routes';
 import type { ContactOutcome, NewContactLog } from '@bellwether/contract/members/schemas';
-import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { DAY_MS } from '../src/core/calendar';
 import type { Company } from './support/company';
 import { test } from './support/fixtures';
-import { addMember, settle } from './support/members';
+import { addMember, logCall, settle } from './support/members';
 
 type Facts = Parameters<typeof addMember>[2];
 
@@ -20,13 +19,7 @@ async function follow({ server, harbor, desk, manager }: Company, facts?: Facts)
   return {
     id,
     log: (outcome: ContactOutcome, details: Partial<NewContactLog> = {}, by = desk) =>
-      by.call(routes.logContact, {
-        clientId: randomUUID(),
-        memberId: id,
-        method: 'call',
-        outcome,
-        ...details,
-      }),
+      logCall(by, { id }, outcome, details),
     member: () => desk.call(routes.getMember, { id }),
     dashboard: () => desk.call(getDashboard, { locationId }),
     recoveries: async () =>

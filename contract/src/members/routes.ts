@@ -1,20 +1,31 @@
 import * as z from 'zod';
 import { refusedAs } from '../errors';
-import { AtLocation, ById, Flag, Id, Month, pageOf, PageQuery, Search } from '../primitives';
+import { AtLocation, ById, Day, Flag, Id, Month, pageOf, PageQuery, Search } from '../primitives';
 import type { Route } from '../route';
-import { ContactLog, Member, MemberCounts, MemberStatus, NewContactLog } from './schemas';
+import {
+  ContactLog,
+  FrozenReturns,
+  Member,
+  MemberCounts,
+  MemberStatus,
+  NewContactLog,
+  Plan,
+  PlanBilling,
+} from './schemas';
 
 export const listMembers = {
   method: 'GET',
   url: '/members',
-  config: { access: 'members.view', topics: ['member', 'contact_log', 'figures'] },
+  config: { access: 'members.view', topics: ['member', 'contact_log', 'figures', 'plan'] },
   schema: {
     summary: 'Members, those due a follow-up first. With no status or search, all but the cancelled',
     querystring: PageQuery.extend({
       locationId: Id,
-      status: MemberStatus.optional(),
+      status: z.enum([...MemberStatus.options, 'slipping', 'never_contacted']).optional(),
       /** Adds the recovered members whom the dashboard counts under that status. */
       withRecovered: Flag.optional(),
+      /** Only those whose freeze ends in the seven days from this one. */
+      returnWeek: Day.optional(),
       search: Search,
     }),
     response: { 200: pageOf(Member) },
@@ -48,6 +59,39 @@ export const updateMember = {
     params: ById,
     body: z.object({ doNotContact: z.boolean() }),
     response: { 200: Member },
+  },
+} satisfies Route;
+
+export const getFrozenReturns = {
+  method: 'GET',
+  url: '/frozen-returns',
+  config: { access: 'members.view', topics: ['figures', 'plan', 'location'] },
+  schema: {
+    summary: 'How many freezes end in each of the coming weeks, and their dues',
+    querystring: AtLocation,
+    response: { 200: FrozenReturns },
+  },
+} satisfies Route;
+
+export const listPlans = {
+  method: 'GET',
+  url: '/plans',
+  config: { access: 'sources.import', topics: ['figures', 'plan'] },
+  schema: {
+    summary: "The plans that a location's members are on, the commonest first",
+    querystring: AtLocation,
+    response: { 200: pageOf(Plan) },
+  },
+} satisfies Route;
+
+export const savePlan = {
+  method: 'PUT',
+  url: '/plans',
+  config: { access: 'sources.import' },
+  schema: {
+    summary: "Set or clear a plan's billing period",
+    body: PlanBilling,
+    response: { 200: PlanBilling },
   },
 } satisfies Route;
 

@@ -4,6 +4,12 @@ import type { ContactLog, ContactOutcome } from './schemas';
 /** A member lapses after more than this many days without a visit. */
 export const LAPSE_DAYS = 30;
 
+/**
+ * A member's habit is how often they came in the `habitWeeks` up to their last visit, given `leastVisits` over
+ * `leastWeeks`. They are slipping once away long enough to have missed `missedVisits`, and for `leastDaysAway`.
+ */
+export const SLIPPING = { habitWeeks: 8, leastVisits: 4, leastWeeks: 3, missedVisits: 3, leastDaysAway: 10 };
+
 /** How long a rebooked member stays recovered while no visit shows. */
 export const RECOVERY_DAYS = 14;
 

@@ -10,6 +10,37 @@ export type ContactMethod = z.infer<typeof ContactMethod>;
 export const ContactOutcome = z.enum(['no_answer', 'left_message', 'interested', 'rebooked', 'declined']);
 export type ContactOutcome = z.infer<typeof ContactOutcome>;
 
+export const BillingPeriod = z.enum([
+  'week',
+  'two_weeks',
+  'four_weeks',
+  'month',
+  'quarter',
+  'half_year',
+  'year',
+]);
+
+export const PlanBilling = z.object({
+  locationId: Id,
+  name: text(500).min(1),
+  billingPeriod: BillingPeriod.nullable(),
+});
+export type PlanBilling = z.infer<typeof PlanBilling>;
+
+export const Plan = PlanBilling.extend({
+  name: z.string(),
+  members: z.number(),
+  usualDues: z.number().nullable(),
+});
+export type Plan = z.infer<typeof Plan>;
+
+export const Dues = z.object({
+  monthlyDues: z.number(),
+  /** Those of plans with no billing period, as the export gave them. */
+  otherDues: z.number(),
+});
+export type Dues = z.infer<typeof Dues>;
+
 export const Member = z.object({
   id: Id,
   locationId: Id,
@@ -22,7 +53,10 @@ export const Member = z.object({
   phone: z.string().nullable(),
   plan: z.string().nullable(),
   dues: z.number().nullable(),
+  billingPeriod: BillingPeriod.nullable(),
   joinedOn: Day.nullable(),
+  /** The evidence, as of the last import, where they are slipping. */
+  slipping: z.object({ usualVisitsPerWeek: z.number(), daysAway: z.number() }).nullable(),
   doNotContact: z.boolean(),
   /** When the next follow-up is due. */
   dueOn: Day.nullable(),
@@ -37,11 +71,17 @@ export type Member = z.infer<typeof Member>;
 export const MemberCounts = z.object({
   lapsed: z.number(),
   frozen: z.number(),
+  slipping: z.number(),
   due: z.number(),
   hasMembers: z.boolean(),
   hasVisitData: z.boolean(),
 });
 export type MemberCounts = z.infer<typeof MemberCounts>;
+
+export const FrozenReturns = z.object({
+  weeks: z.array(Dues.extend({ weekStart: Day, members: z.number() })),
+});
+export type FrozenReturns = z.infer<typeof FrozenReturns>;
 
 export const ContactLog = z.object({
   id: Id,

@@ -13,6 +13,7 @@ import { locations } from './locations';
 import { members } from './members';
 import { notifications } from './notifications';
 import { people } from './people';
+import { recoveries } from './recoveries';
 import { sources } from './sources';
 import { schedule } from './schedule';
 import { supplies } from './supplies';
@@ -34,6 +35,7 @@ export const features: Feature[] = [
   members,
   notifications,
   people,
+  recoveries,
   sources,
   schedule,
   supplies,

@@ -12,6 +12,13 @@ export default [
   routeCase(routes.countMembers, ({ harbor }) => ({ locationId: harbor.id })),
   routeCase(routes.getMember, async (company) => ({ id: await aMember(company) })),
   routeCase(routes.updateMember, async (company) => ({ id: await aMember(company), doNotContact: true })),
+  routeCase(routes.getFrozenReturns, ({ harbor }) => ({ locationId: harbor.id })),
+  routeCase(routes.listPlans, ({ harbor }) => ({ locationId: harbor.id })),
+  routeCase(routes.savePlan, ({ harbor }) => ({
+    locationId: harbor.id,
+    name: 'Unlimited',
+    billingPeriod: 'month' as const,
+  })),
   routeCase(routes.listContactLogs, async (company) => ({ memberId: await aMember(company) })),
   routeCase(routes.logContact, newLog),
   routeCase(routes.voidContactLog, async (company) => ({

@@ -1,12 +1,12 @@
 import type { Portfolio, PortfolioRow } from '@bellwether/contract/dashboard/schemas';
-import { firstDayOf, lastDayOf, monthOf } from '@bellwether/contract/days';
+import { firstDayOf, lastDayOf } from '@bellwether/contract/days';
 import type { Language } from '@bellwether/contract/language';
 import { sql } from 'kysely';
 import type { CsvRow } from '../../core/http/send-csv';
 import type { Reading, Scope } from '../../core/runtime';
 import { word } from '../../core/wording';
 import { loadGoals } from '../goals';
-import { loadLocationsFor } from '../locations';
+import { currentMonthOf, loadLocationsFor } from '../locations';
 import { loadFigures } from './queries';
 
 type SalesTotal = Portfolio['totals']['sales'][number];
@@ -28,9 +28,7 @@ async function totalSales({ db }: Scope, locations: PortfolioRow[]): Promise<Sal
 
 export async function loadPortfolio(reading: Reading, askedMonth: string | undefined): Promise<Portfolio> {
   const locations = await loadLocationsFor(reading, reading.actor);
-  // A month is the current one until it has ended at every location.
-  const month =
-    askedMonth ?? monthOf(locations.map(({ today }) => today).sort()[0] ?? reading.now.toISOString());
+  const month = askedMonth ?? currentMonthOf(locations, reading.now);
   const span = { from: firstDayOf(month), to: lastDayOf(month) };
   const [figures, goals] = await Promise.all([
     loadFigures(

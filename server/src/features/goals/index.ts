@@ -1,6 +1,8 @@
 import type { Feature } from '../../core/runtime';
 import { endpoints } from './routes';
+import { keepShortfalls } from './shortfalls';
 
 export { loadGoals } from './queries';
+export { forgetShortfalls } from './shortfalls';
 
-export const goals: Feature = { endpoints };
+export const goals: Feature = { endpoints, jobs: [keepShortfalls] };

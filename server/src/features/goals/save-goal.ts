@@ -27,11 +27,7 @@ async function lockOpenGoal(work: Work, id: string): Promise<{ before: GoalRow; 
   return { before, location: await requireOpenMonth(work, before.locationId, monthOf(before.startsOn)) };
 }
 
-async function withProgress(
-  work: Work,
-  location: StoredLocation,
-  { startsOn, metric }: GoalRow,
-): Promise<Goal> {
+async function loadGoal(work: Work, location: StoredLocation, { startsOn, metric }: GoalRow): Promise<Goal> {
   const [goal] = await loadGoals(work, [location], monthOf(startsOn), [metric]);
   if (!goal) throw notFound();
   return goal;
@@ -45,7 +41,7 @@ export async function createGoal(work: Work, { month, ...goal }: NewGoal): Promi
     .returningAll()
     .executeTakeFirstOrThrow();
   work.record('goal.created', { after });
-  return withProgress(work, location, after);
+  return loadGoal(work, location, after);
 }
 
 export async function updateGoal(work: Work, id: string, terms: Partial<GoalTerms>): Promise<Goal> {
@@ -57,7 +53,7 @@ export async function updateGoal(work: Work, id: string, terms: Partial<GoalTerm
     .returningAll()
     .executeTakeFirstOrThrow();
   work.record('goal.updated', { before, after });
-  return withProgress(work, location, after);
+  return loadGoal(work, location, after);
 }
 
 export async function deleteGoal(work: Work, id: string): Promise<Done> {

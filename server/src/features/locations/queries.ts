@@ -1,3 +1,4 @@
+import { monthOf } from '@bellwether/contract/days';
 import type * as routes from '@bellwether/contract/locations/routes';
 import type { Location, SyncStatus } from '@bellwether/contract/locations/schemas';
 import type { Rights } from '@bellwether/contract/permissions';
@@ -47,6 +48,19 @@ export async function loadLocationsFor({ db, now }: Scope, rights: Rights): Prom
     .orderBy('id')
     .execute();
   return rows.map((row) => toLocation(row, now));
+}
+
+/** The location that a request names or, with none, all of the caller's. */
+export async function loadAskedLocations(
+  reading: Reading,
+  id: string | undefined,
+): Promise<StoredLocation[]> {
+  return id ? [await loadLocation(reading, id)] : loadLocationsFor(reading, reading.actor);
+}
+
+/** A month is the current one until it has ended at every location. */
+export function currentMonthOf(locations: StoredLocation[], now: Date): string {
+  return monthOf(locations.map(({ today }) => today).sort()[0] ?? now.toISOString());
 }
 
 export async function listLocations(

@@ -12,6 +12,7 @@ export type LockedMember = {
   statusSince: string | null;
   absence: number;
   doNotContact: boolean;
+  rebookedOn: string | null;
   timezone: string;
   membersAsOf: string | null;
 };
@@ -28,6 +29,7 @@ export async function lockMemberFor(work: Work, id: string): Promise<LockedMembe
       'statusSince',
       'absence',
       'doNotContact',
+      'rebookedOn',
       'timezone',
       'membersAsOf',
     ])

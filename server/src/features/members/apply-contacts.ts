@@ -1,10 +1,20 @@
-import { daysBetween } from '@bellwether/contract/days';
+import { daysBetween, monthOf } from '@bellwether/contract/days';
 import { nextFollowUp, RECOVERY_DAYS, UNANSWERED_BEFORE_REST } from '@bellwether/contract/members/rules';
-import type { ContactOutcome } from '@bellwether/contract/members/schemas';
-import { sql } from 'kysely';
+import type { MemberStatus } from '@bellwether/contract/members/schemas';
+import { sql, type Selectable } from 'kysely';
+import { localDay } from '../../core/calendar';
+import type { DB } from '../../core/database/generated-types';
 import type { Writing } from '../../core/runtime';
+import { forgetShortfalls } from '../goals';
 import type { LockedMember } from './access';
 import { recountMembers } from './recount-members';
+
+type StoredLog = Pick<
+  Selectable<DB['contactLogs']>,
+  'outcome' | 'memberStatus' | 'absence' | 'locationId' | 'contactedOn'
+>;
+
+const RECOVERABLE: MemberStatus[] = ['lapsed', 'frozen'];
 
 async function applyFollowUp({ db }: Writing, member: LockedMember): Promise<void> {
   const recent = await db
@@ -37,7 +47,7 @@ async function applyRebookings(work: Writing, member: LockedMember, absence: num
     .selectFrom('contactLogs')
     .select(['id', 'contactedOn'])
     .where((row) => row.and(ofAbsence))
-    .where('memberStatus', 'in', ['lapsed', 'frozen'])
+    .where('memberStatus', 'in', RECOVERABLE)
     .where('voidedAt', 'is', null)
     .orderBy('createdAt')
     .orderBy('arrival')
@@ -57,15 +67,18 @@ async function applyRebookings(work: Writing, member: LockedMember, absence: num
     .set({ rebookedOn: stillHolds ? latest : null })
     .where('id', '=', member.id)
     .execute();
-  await recountMembers(work, member.locationId);
+  if (stillHolds !== (member.rebookedOn !== null)) await recountMembers(work, member.locationId);
 }
 
 /** Works a member's follow-up and recovery out from their logs, so that voiding one undoes just what it did. */
 export async function applyContacts(
   work: Writing,
   member: LockedMember,
-  changed: { outcome: ContactOutcome; absence: number },
+  { outcome, memberStatus, absence, locationId, contactedOn }: StoredLog,
 ): Promise<void> {
   await applyFollowUp(work, member);
-  if (changed.outcome === 'rebooked') await applyRebookings(work, member, changed.absence);
+  if (outcome === 'rebooked' && RECOVERABLE.includes(memberStatus))
+    await applyRebookings(work, member, absence);
+  if (monthOf(contactedOn) < monthOf(localDay(work.now, member.timezone)))
+    await forgetShortfalls(work.db, [{ locationId, day: contactedOn }]);
 }

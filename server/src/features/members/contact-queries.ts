@@ -1,6 +1,6 @@
 import { firstDayOf, lastDayOf } from '@bellwether/contract/days';
 import type * as routes from '@bellwether/contract/members/routes';
-import type { ContactLog } from '@bellwether/contract/members/schemas';
+import type { ContactLog, MemberStatus } from '@bellwether/contract/members/schemas';
 import type { Page } from '@bellwether/contract/primitives';
 import type { Parsed } from '@bellwether/contract/route';
 import { sql, type SelectQueryBuilder } from 'kysely';
@@ -12,7 +12,7 @@ import { locateMember } from './access';
 
 export function selectContactLogs(
   db: Db,
-): SelectQueryBuilder<DB, 'contactLogs', ContactLog & { absence: number }> {
+): SelectQueryBuilder<DB, 'contactLogs', ContactLog & { absence: number; memberStatus: MemberStatus }> {
   return db
     .selectFrom('contactLogs')
     .selectAll()

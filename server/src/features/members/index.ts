@@ -2,7 +2,8 @@ import type { Feature } from '../../core/runtime';
 import { authorizeMemberFiles } from './access';
 import { endpoints } from './routes';
 
-export { countByStatus } from './queries';
+export { monthlyDues, sumsOfDues } from './plans';
+export { countByStatus, countNeverContacted, isDueOn, selectMembers } from './queries';
 export { addMembers, FACT_COLUMNS, settleMembers } from './settle-members';
 
 export const members: Feature = {

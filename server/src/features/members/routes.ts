@@ -3,7 +3,9 @@ import type { Endpoint } from '../../core/runtime';
 import { serve, serveWrite } from '../../core/serve';
 import { lockMemberFor } from './access';
 import { listContactLogs } from './contact-queries';
+import { loadFrozenReturns } from './frozen-returns';
 import { logContact } from './log-contact';
+import { listPlans, savePlan } from './plans';
 import { countMembers, listMembers, loadMemberFor } from './queries';
 import { voidContactLog } from './void-contact-log';
 
@@ -17,6 +19,12 @@ export const endpoints: Endpoint[] = [
     work.record('member.updated', { before, after: { ...before, doNotContact } });
     return loadMemberFor(work, id);
   }),
+  serve(routes.getFrozenReturns, (reading, { locationId }) => loadFrozenReturns(reading, locationId)),
+  serve(routes.listPlans, async (reading, { locationId }) => ({
+    items: await listPlans(reading, locationId),
+    nextCursor: null,
+  })),
+  serveWrite(routes.savePlan, savePlan),
   serve(routes.listContactLogs, listContactLogs),
   serveWrite(routes.logContact, logContact),
   serveWrite(routes.voidContactLog, (work, { id }) => voidContactLog(work, id)),

@@ -3,6 +3,8 @@ import { LAPSE_DAYS, RECOVERY_DAYS } from '@bellwether/contract/members/rules';
 import { sql, type RawBuilder } from 'kysely';
 import type { Writing } from '../../core/runtime';
 import { recountMembers } from './recount-members';
+import { settleLapses } from './settle-lapses';
+import { settleSlipping } from './settle-slipping';
 
 /** The columns of a member that the studio's sources give. */
 export const FACT_COLUMNS = sql`id, location_id, external_id, name, email, phone, plan, dues, joined_on, standing, frozen_until, last_visit`;
@@ -100,5 +102,7 @@ export async function settleMembers(work: Writing, location: SyncedLocation): Pr
     select id, ${locationId}, ${today}, was, becomes, absence
     from settled where becomes is distinct from was or came_and_went
   `.execute(work.db);
+  await settleLapses(work, locationId, today);
+  await settleSlipping(work, locationId, today);
   await recountMembers(work, locationId);
 }

@@ -1,6 +1,7 @@
 import type { MonthOfSales } from '@bellwether/contract/sources/imports';
 import { sql } from 'kysely';
 import type { Db } from '../../../core/database/open-database';
+import { forgetShortfalls } from '../../goals';
 
 export interface SalesDay {
   locationId: string;
@@ -9,7 +10,7 @@ export interface SalesDay {
 
 /** Fills these days' DailyMetric from the sales of all sources. */
 export async function recountSales(db: Db, days: SalesDay[]): Promise<void> {
-  await sql`
+  const { rows: changed } = await sql<{ locationId: string; day: string }>`
     insert into daily_metrics (location_id, date, sales_amount, sales_count)
     select day.*, totals.*
     from (select distinct * from json_to_recordset(${JSON.stringify(days)}) as day("locationId" uuid, "soldOn" date)) day,
@@ -21,7 +22,10 @@ export async function recountSales(db: Db, days: SalesDay[]): Promise<void> {
     ) totals
     on conflict (location_id, date) do update
       set (sales_amount, sales_count) = (excluded.sales_amount, excluded.sales_count)
+      where (daily_metrics.sales_amount, daily_metrics.sales_count) <> (excluded.sales_amount, excluded.sales_count)
+    returning location_id, date as day
   `.execute(db);
+  await forgetShortfalls(db, changed);
 }
 
 /** The whole months that these days fall in: each location's, and under a null location their sum by currency. */

@@ -1,0 +1,20 @@
+import * as routes from '@bellwether/contract/recoveries/routes';
+import { sendCsv } from '../../core/http/send-csv';
+import type { Feature } from '../../core/runtime';
+import { serve } from '../../core/serve';
+import { reportAsRows } from './export-report';
+import { listLapses } from './list-lapses';
+import { loadReport } from './load-report';
+
+export { tallyLapses } from './load-report';
+
+export const recoveries: Feature = {
+  endpoints: [
+    serve(routes.getRecoveries, loadReport),
+    serve(routes.listLapses, listLapses),
+    serve(routes.exportRecoveries, async (reading, query, { reply, language }) => {
+      const report = await loadReport(reading, query);
+      return sendCsv(reply, `recoveries-${report.month}.csv`, reportAsRows(report, language));
+    }),
+  ],
+};
