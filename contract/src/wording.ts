@@ -16,6 +16,8 @@ import { peopleWording } from './people/wording';
 import { recoveriesWording } from './recoveries/wording';
 import { sourcesWording } from './sources/wording';
 import { scheduleWording } from './schedule/wording';
+import { studioRequestsWording } from './studio-requests/wording';
+import { tasksWording } from './tasks/wording';
 import { commonWording } from './common-wording';
 
 // prettier-ignore
@@ -35,6 +37,8 @@ export const wordings = [
   recoveriesWording,
   sourcesWording,
   scheduleWording,
+  studioRequestsWording,
+  tasksWording,
   accessRequestsWording,
   agreementsWording,
   auditWording,

@@ -17,7 +17,9 @@ import { recoveries } from './recoveries';
 import { sources } from './sources';
 import { schedule } from './schedule';
 import { supplies } from './supplies';
+import { studioRequests } from './studio-requests';
 import { system } from './system';
+import { tasks } from './tasks';
 
 // prettier-ignore
 export const features: Feature[] = [
@@ -39,5 +41,7 @@ export const features: Feature[] = [
   sources,
   schedule,
   supplies,
+  studioRequests,
   system,
+  tasks,
 ];

@@ -1,3 +1,4 @@
+import type { Person } from '@bellwether/contract/people/schemas';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Db } from './open-database';
 
@@ -9,6 +10,12 @@ export function anyOf<Value>(values: readonly Value[]): RawBuilder<Value> {
 /** Whether the column holds the search term, ignoring case and accents. */
 export function matchesSearch(column: string, term: string): Expression<boolean> {
   return sql<boolean>`strpos(fold(${sql.ref(column)}), (select fold(${term}))) > 0`;
+}
+
+/** The person whose id is in that column. */
+export function personIn<Found extends Person | null = Person>(column: string): RawBuilder<Found> {
+  return sql<Found>`(
+    select json_build_object('id', id, 'name', name, 'photoUrl', photo_url) from users where id = ${sql.ref(column)})`;
 }
 
 /** Waits for, and holds until the transaction ends, a lock on something that has no row to lock. */

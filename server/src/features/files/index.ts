@@ -3,7 +3,7 @@ import { requireAccess } from '../../core/scope';
 import { sweepUploads } from './jobs';
 import { endpoints } from './routes';
 
-export { joinAttachments } from './join-attachments';
+export { handOverAttachments, joinAttachments } from './join-attachments';
 export { removeAttachments } from './remove-attachments';
 export { shrinkPicture, THUMBNAIL_MIME } from './thumbnails';
 

@@ -19,3 +19,13 @@ export async function joinAttachments(
   if (joined.length < new Set(ids).size) throw notFound();
   return joined;
 }
+
+/** Gives all of one record's files to another. They count against the same location as before. */
+export async function handOverAttachments(work: Work, from: Owner, to: Owner): Promise<void> {
+  await work.db
+    .updateTable('attachments')
+    .set(to)
+    .where((row) => row.and(from))
+    .execute();
+  work.announce('attachment', 'company');
+}

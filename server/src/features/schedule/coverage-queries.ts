@@ -4,6 +4,7 @@ import type { RequestQuery } from '@bellwether/contract/schedule/request-routes'
 import type { Candidate, CoverageRequest, Shift } from '@bellwether/contract/schedule/schemas';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { heldAtRow } from '../../core/access/rights';
+import { personIn } from '../../core/database/expressions';
 import type { DB } from '../../core/database/generated-types';
 import { fetchPage } from '../../core/database/paging';
 import { notFound } from '../../core/refusal';
@@ -11,7 +12,7 @@ import type { Reading, Scope } from '../../core/runtime';
 import { loadLocation } from '../locations';
 import { authorizeRecord } from './access';
 import { findCovers, withObstacle } from './eligibility';
-import { loadShift, loadShifts, personIn } from './queries';
+import { loadShift, loadShifts } from './queries';
 import { loadRoster } from './roster';
 
 type CoverageRow = Omit<CoverageRequest, 'shift'>;

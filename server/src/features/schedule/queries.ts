@@ -1,19 +1,13 @@
 import { shiftDay } from '@bellwether/contract/days';
 import type { Person } from '@bellwether/contract/people/schemas';
 import type { Shift, WeekAtLocation } from '@bellwether/contract/schedule/schemas';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import { anyOf } from '../../core/database/expressions';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { anyOf, personIn } from '../../core/database/expressions';
 import type { DB } from '../../core/database/generated-types';
 import { notFound } from '../../core/refusal';
 import type { Scope } from '../../core/runtime';
 
 export type ShiftQuery = SelectQueryBuilder<DB, 'shifts', Shift>;
-
-/** The person whose id is in that column. */
-export function personIn<Found extends Person | null = Person>(column: string): RawBuilder<Found> {
-  return sql<Found>`(
-    select json_build_object('id', id, 'name', name, 'photoUrl', photo_url) from users where id = ${sql.ref(column)})`;
-}
 
 export function selectShifts({ db, now }: Scope): ShiftQuery {
   const coverage = sql<Shift['coverage']>`(

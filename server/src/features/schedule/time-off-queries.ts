@@ -4,12 +4,13 @@ import { fallsInLeave } from '@bellwether/contract/schedule/rules';
 import type { Shift, TimeOffRequest } from '@bellwether/contract/schedule/schemas';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { heldAtRow } from '../../core/access/rights';
+import { personIn } from '../../core/database/expressions';
 import type { DB } from '../../core/database/generated-types';
 import { fetchPage } from '../../core/database/paging';
 import { notFound } from '../../core/refusal';
 import type { Reading, Scope } from '../../core/runtime';
 import { maySee } from './access';
-import { loadShiftsAhead, personIn } from './queries';
+import { loadShiftsAhead } from './queries';
 
 export type TimeOffRow = Omit<TimeOffRequest, 'affectedShifts'>;
 

@@ -1,0 +1,75 @@
+import { can } from '@bellwether/contract/permissions';
+import type { Page } from '@bellwether/contract/primitives';
+import type { Parsed } from '@bellwether/contract/route';
+import type * as routes from '@bellwether/contract/studio-requests/routes';
+import type { StudioRequest } from '@bellwether/contract/studio-requests/schemas';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { locationsWith } from '../../core/access/rights';
+import { anyOf, matchesSearch, personIn } from '../../core/database/expressions';
+import type { DB } from '../../core/database/generated-types';
+import { fetchPage } from '../../core/database/paging';
+import { forbidden, notFound } from '../../core/refusal';
+import type { Reading, Scope, Work } from '../../core/runtime';
+
+function selectRequests({ db }: Scope): SelectQueryBuilder<DB, 'studioRequests', StudioRequest> {
+  return db
+    .selectFrom('studioRequests')
+    .selectAll()
+    .select((row) => {
+      const task = row.selectFrom('tasks').whereRef('sourceRequestId', '=', 'studioRequests.id');
+      return [
+        personIn('submittedBy').as('submitter'),
+        personIn<StudioRequest['decider']>('decidedBy').as('decider'),
+        task.select('tasks.id').as('taskId'),
+        task.select('tasks.state').as('taskState'),
+      ];
+    });
+}
+
+/** A request is read by its submitter and by its location's reviewers. */
+export async function loadRequestFor(
+  reading: Reading,
+  id: string,
+  query = selectRequests(reading),
+): Promise<StudioRequest> {
+  const { actor } = reading;
+  const request = await query.where('id', '=', id).executeTakeFirstOrThrow(notFound);
+  reading.authorize(request.locationId);
+  if (request.submittedBy !== actor.id && !can(actor, 'studio_requests.review', request.locationId))
+    throw forbidden();
+  return request;
+}
+
+export function lockRequestFor(work: Work, id: string): Promise<StudioRequest> {
+  return loadRequestFor(work, id, selectRequests(work).forUpdate());
+}
+
+export function listRequests(
+  reading: Reading,
+  { locationId, state, search, ...paging }: Parsed<typeof routes.listStudioRequests>,
+): Promise<Page<StudioRequest>> {
+  const { actor } = reading;
+  let query = selectRequests(reading).where((row) => row.and({ locationId, state }));
+  if (!actor.isAdmin) {
+    const reviewed = locationsWith(actor, 'studio_requests.review');
+    query = query
+      .where('locationId', '=', anyOf(actor.grants.map((grant) => grant.locationId)))
+      .where((row) => row('submittedBy', '=', actor.id).or('locationId', '=', anyOf(reviewed)));
+  }
+  if (search) query = query.where(matchesSearch('title', search));
+  return fetchPage(query, paging, ['isNew', 'createdAt', 'id'], 'desc');
+}
+
+/** How many requests wait for review at each of these locations that has any, and since when. */
+export function countNewStudioRequests(
+  { db }: Scope,
+  locationIds: readonly string[],
+): Promise<{ locationId: string; count: number; oldestAt: string }[]> {
+  return db
+    .selectFrom('studioRequests')
+    .select(['locationId', sql<number>`count(*)`.as('count'), sql<string>`min(created_at)`.as('oldestAt')])
+    .where('locationId', '=', anyOf(locationIds))
+    .where('isNew', 'is', true)
+    .groupBy('locationId')
+    .execute();
+}

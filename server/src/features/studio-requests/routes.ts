@@ -1,0 +1,21 @@
+import * as routes from '@bellwether/contract/studio-requests/routes';
+import type { Endpoint } from '../../core/runtime';
+import { serve, serveWrite } from '../../core/serve';
+import { listRequests, loadRequestFor } from './queries';
+import { convertRequest, decideRequest } from './review-request';
+import { cancelRequest, submitRequest, updateRequest } from './submit-request';
+
+export const endpoints: Endpoint[] = [
+  serve(routes.listStudioRequests, listRequests),
+  serve(routes.getStudioRequest, (reading, { id }) => loadRequestFor(reading, id)),
+  serveWrite(routes.submitStudioRequest, submitRequest),
+  serveWrite(routes.updateStudioRequest, (work, { id, ...text }) => updateRequest(work, id, text)),
+  serveWrite(routes.cancelStudioRequest, (work, { id }) => cancelRequest(work, id)),
+  serveWrite(routes.approveStudioRequest, (work, { id }) => decideRequest(work, id, { state: 'approved' })),
+  serveWrite(routes.rejectStudioRequest, (work, { id, reason }) =>
+    decideRequest(work, id, { state: 'rejected', reason }),
+  ),
+  serveWrite(routes.convertStudioRequest, (work, { id, ...conversion }) =>
+    convertRequest(work, id, conversion),
+  ),
+];

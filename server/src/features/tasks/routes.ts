@@ -1,0 +1,49 @@
+import * as boardRoutes from '@bellwether/contract/tasks/board-routes';
+import * as routes from '@bellwether/contract/tasks/routes';
+import * as routineRoutes from '@bellwether/contract/tasks/routine-routes';
+import type { Endpoint } from '../../core/runtime';
+import { serve, serveWrite } from '../../core/serve';
+import { loadTaskFor } from './access';
+import { listBoards, loadBoardWithCards } from './board-queries';
+import { addItem, deleteItem, updateItem } from './checklist';
+import { addColumn, deleteColumn, updateColumn } from './columns';
+import { addComment, deleteComment, listComments, updateComment } from './comments';
+import { createTask } from './create-task';
+import { moveTask } from './move-task';
+import { listTasks } from './queries';
+import { listOccurrences, listRoutines, loadRoutineFor } from './routines/queries';
+import { createRoutine, deleteRoutine, updateRoutine } from './routines/save-routine';
+import { clearDoneCards, createBoard, updateBoard } from './save-board';
+import { deleteTask, updateTask } from './update-task';
+
+export const endpoints: Endpoint[] = [
+  serve(routes.listTasks, listTasks),
+  serve(routes.getTask, (reading, { id }) => loadTaskFor(reading, id)),
+  serveWrite(routes.createTask, createTask),
+  serveWrite(routes.updateTask, (work, { id, ...change }) => updateTask(work, id, change)),
+  serveWrite(routes.moveTask, moveTask),
+  serveWrite(routes.deleteTask, (work, { id }) => deleteTask(work, id)),
+  serveWrite(routes.addChecklistItem, addItem),
+  serveWrite(routes.updateChecklistItem, updateItem),
+  serveWrite(routes.deleteChecklistItem, deleteItem),
+  serve(routes.listComments, listComments),
+  serveWrite(routes.addComment, addComment),
+  serveWrite(routes.updateComment, updateComment),
+  serveWrite(routes.deleteComment, deleteComment),
+
+  serve(boardRoutes.listBoards, listBoards),
+  serve(boardRoutes.getBoard, (reading, { id }) => loadBoardWithCards(reading, id)),
+  serveWrite(boardRoutes.createBoard, createBoard),
+  serveWrite(boardRoutes.updateBoard, updateBoard),
+  serveWrite(boardRoutes.clearDoneCards, (work, { id }) => clearDoneCards(work, id)),
+  serveWrite(boardRoutes.addColumn, addColumn),
+  serveWrite(boardRoutes.updateColumn, updateColumn),
+  serveWrite(boardRoutes.deleteColumn, deleteColumn),
+
+  serve(routineRoutes.listRoutines, listRoutines),
+  serve(routineRoutes.getRoutine, (reading, { id }) => loadRoutineFor(reading, id)),
+  serve(routineRoutes.listOccurrences, listOccurrences),
+  serveWrite(routineRoutes.createRoutine, createRoutine),
+  serveWrite(routineRoutes.updateRoutine, (work, { id, ...plan }) => updateRoutine(work, id, plan)),
+  serveWrite(routineRoutes.deleteRoutine, (work, { id }) => deleteRoutine(work, id)),
+];

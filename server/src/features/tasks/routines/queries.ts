@@ -1,0 +1,88 @@
+import { shiftDay } from '@bellwether/contract/days';
+import type { Page } from '@bellwether/contract/primitives';
+import type { Parsed } from '@bellwether/contract/route';
+import type * as routes from '@bellwether/contract/tasks/routine-routes';
+import { MISSED_WITHIN_DAYS, nextOccurrence } from '@bellwether/contract/tasks/rules';
+import type { ChecklistItem, Occurrence, Routine } from '@bellwether/contract/tasks/schemas';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { locationsWith } from '../../../core/access/rights';
+import { localDay } from '../../../core/calendar';
+import { anyOf, personIn } from '../../../core/database/expressions';
+import type { DB } from '../../../core/database/generated-types';
+import { fetchPage } from '../../../core/database/paging';
+import { notFound } from '../../../core/refusal';
+import type { Reading, Scope } from '../../../core/runtime';
+import { timeZoneAt } from '../queries';
+
+type RoutineRow = Selectable<DB['routines']> &
+  Pick<Routine, 'assignee'> & { timezone: string; undoneDays: string[] };
+
+function selectRoutines({ db }: Scope): SelectQueryBuilder<DB, 'routines', RoutineRow> {
+  const undoneDays = sql<string[]>`array(
+    select routine_day from tasks where routine_id = routines.id and completed_on is null
+      and routine_day >= made_through - ${sql.lit(MISSED_WITHIN_DAYS)})`;
+  return db
+    .selectFrom('routines')
+    .selectAll()
+    .select([
+      personIn<Routine['assignee']>('routines.assigneeId').as('assignee'),
+      timeZoneAt(sql.ref('routines.locationId')).as('timezone'),
+      undoneDays.as('undoneDays'),
+    ]);
+}
+
+function outcomeOf(day: string, completedOn: string | null, today: string): Occurrence['outcome'] {
+  if (completedOn) return completedOn > day ? 'late' : 'done';
+  return day < today ? 'missed' : 'open';
+}
+
+function toRoutine({ now }: Scope, row: RoutineRow): Routine & { today: string } {
+  const today = localDay(now, row.timezone);
+  return {
+    ...row,
+    today,
+    nextOn: nextOccurrence(row, row.madeThrough),
+    missedCount: row.undoneDays.filter((day) => outcomeOf(day, null, today) === 'missed').length,
+  };
+}
+
+export async function loadRoutineFor(reading: Reading, id: string): Promise<Routine & { today: string }> {
+  const row = await selectRoutines(reading).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+  reading.authorize(row.locationId);
+  return toRoutine(reading, row);
+}
+
+export async function listRoutines(
+  reading: Reading,
+  { locationId, ...paging }: Parsed<typeof routes.listRoutines>,
+): Promise<Page<Routine>> {
+  const { actor } = reading;
+  let query = selectRoutines(reading);
+  if (locationId) query = query.where('locationId', '=', locationId);
+  else if (!actor.isAdmin)
+    query = query.where('locationId', '=', anyOf(locationsWith(actor, 'boards.manage')));
+  const page = await fetchPage(query, paging, ['title', 'id']);
+  return { ...page, items: page.items.map((row) => toRoutine(reading, row)) };
+}
+
+export async function listOccurrences(
+  reading: Reading,
+  { id, ...paging }: Parsed<typeof routes.listOccurrences>,
+): Promise<Page<Occurrence>> {
+  const { today } = await loadRoutineFor(reading, id);
+  const tasks = reading.db
+    .selectFrom('tasks')
+    .select(['id', 'routineDay', 'completedOn', 'checklist'])
+    .select(personIn<Occurrence['assignee']>('assigneeId').as('assignee'))
+    .where('routineId', '=', id)
+    .$narrowType<{ routineDay: string; checklist: ChecklistItem[] }>();
+  const page = await fetchPage(tasks, paging, ['routineDay'], 'desc');
+  return {
+    ...page,
+    items: page.items.map(({ routineDay: day, ...task }) => ({
+      ...task,
+      day,
+      outcome: outcomeOf(day, task.completedOn, today),
+    })),
+  };
+}

@@ -1,0 +1,81 @@
+import { isPersonal, peopleOn } from '@bellwether/contract/tasks/rules';
+import type { ChecklistItem, Task, TaskState } from '@bellwether/contract/tasks/schemas';
+import type { AuditAction } from '@bellwether/contract/wording';
+import type { Insertable, Updateable } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import type { DB } from '../../core/database/generated-types';
+import type { Audience } from '../../core/realtime/rooms';
+import type { Writing } from '../../core/runtime';
+import { TASK_FIELDS, withToday, type StoredTask } from './queries';
+
+export type TaskColumns = Updateable<DB['tasks']>;
+
+export function newChecklistItem({ text, done = false }: { text: string; done?: boolean }): ChecklistItem {
+  return { id: randomUUID(), text, done };
+}
+
+export function inState(
+  state: TaskState,
+  { today, completedOn }: { today: string; completedOn?: string | null },
+): Pick<Task, 'state' | 'completedOn'> {
+  return { state, completedOn: state === 'done' ? (completedOn ?? today) : null };
+}
+
+/** A task as the audit log tells it. */
+export function snapshotOf(task: Task): { id: string; [field: string]: unknown } {
+  const { id, locationId, title, description, assigneeId, dueDate, state, checklist } = task;
+  return {
+    id,
+    locationId,
+    title,
+    description: description || null,
+    assigneeId,
+    dueDate,
+    state,
+    board: task.boardName,
+    column: task.columnName,
+    place: task.columnId && task.position + 1,
+    checklist:
+      checklist.length > 0 ? `${checklist.filter((item) => item.done).length}/${checklist.length}` : null,
+  };
+}
+
+/** Only its own people's screens follow a personal task. */
+export function audienceOf(...versions: Task[]): Audience | undefined {
+  return versions.every(isPersonal) ? { userIds: versions.flatMap(peopleOn) } : undefined;
+}
+
+export async function insertTask(
+  work: Writing,
+  values: Omit<Insertable<DB['tasks']>, 'createdAt'>,
+): Promise<StoredTask> {
+  const row = await work.db
+    .insertInto('tasks')
+    .values({ ...values, createdAt: work.now })
+    .returning(TASK_FIELDS)
+    .executeTakeFirstOrThrow();
+  const task = withToday(work, row);
+  work.record('task.created', { after: snapshotOf(task), audience: audienceOf(task) });
+  return task;
+}
+
+export async function writeTask(
+  work: Writing,
+  action: Extract<AuditAction, `task.${string}`>,
+  before: Task,
+  changes: TaskColumns,
+): Promise<StoredTask> {
+  const row = await work.db
+    .updateTable('tasks')
+    .set(changes)
+    .where('id', '=', before.id)
+    .returning(TASK_FIELDS)
+    .executeTakeFirstOrThrow();
+  const after = withToday(work, row);
+  work.record(action, {
+    before: snapshotOf(before),
+    after: snapshotOf(after),
+    audience: audienceOf(before, after),
+  });
+  return after;
+}
