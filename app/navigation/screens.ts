@@ -1,4 +1,5 @@
-import { filesScreens } from '@/app/files/screens';
+import { educationScreens } from '@/app/education/screens';
+import { suppliesScreens } from '@/app/supplies/screens';
 import { peopleScreens } from '@/app/people/screens';
 import { profileScreens } from '@/app/profile/screens';
 import { auditScreens } from '@/app/audit/screens';
@@ -26,7 +27,8 @@ const features = [
   auditScreens,
   profileScreens,
   peopleScreens,
-  filesScreens,
+  educationScreens,
+  suppliesScreens,
   moreScreens,
   notificationsScreens,
   scheduleScreens,

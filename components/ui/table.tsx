@@ -29,6 +29,8 @@ interface Props<Line> {
   /** Totals, which stay last. */
   footer?: Line[];
   onOpen: (line: Line) => void;
+  /** For columns that users name: titles wrap to the column's width, over centred cells. */
+  isMatrix?: boolean;
 }
 
 function compare(first: SortKey, second: SortKey): number {
@@ -44,6 +46,7 @@ export function Table<Line extends { id: string; name: string }>({
   rows,
   footer = [],
   onOpen,
+  isMatrix,
 }: Props<Line>): ReactElement {
   const { t } = useTranslation();
   const lineHeight = { height: ROW_HEIGHT * useWindowDimensions().fontScale };
@@ -58,13 +61,14 @@ export function Table<Line extends { id: string; name: string }>({
     const isSorted = sort.column === column;
     // Names start from A, and figures from the largest.
     const direction = isSorted ? -sort.direction : column === BY_NAME ? 1 : -1;
+    const alignment = column !== BY_NAME && (isMatrix ? styles.centred : styles.headingOfFigures);
     return (
       <Tappable
         aria-label={t('common.sort_by', { title })}
         onPress={() => setSort({ column, direction })}
-        style={[styles.heading, column !== BY_NAME && styles.headingOfFigures]}
+        style={[styles.heading, alignment, isMatrix && { height: lineHeight.height + space.snug }]}
       >
-        <Text variant="detail" tone={isSorted ? 'accent' : 'muted'} numberOfLines={1}>
+        <Text variant="detail" tone={isSorted ? 'accent' : 'muted'} numberOfLines={isMatrix ? 3 : 1} style={isMatrix && styles.wrapped}>
           {title}
         </Text>
         {isSorted && <Icon name={sort.direction > 0 ? 'arrow-up' : 'arrow-down'} size={12} />}
@@ -92,7 +96,7 @@ export function Table<Line extends { id: string; name: string }>({
         </View>
         <ScrollView horizontal contentContainerStyle={styles.figures}>
           {columns.map(({ title, width, render }, index) => (
-            <View key={title} style={{ flexGrow: width, minWidth: width }}>
+            <View key={index} style={[{ flexGrow: width, minWidth: width }, isMatrix && { width }]}>
               {renderHeading(title, index)}
               {[...lines, ...footer].map((line) => {
                 const content = render(line);
@@ -128,6 +132,8 @@ const styles = StyleSheet.create({
   figures: { flexGrow: 1, paddingEnd: space.base },
   heading: { height: size.touch, flexDirection: 'row', alignItems: 'center', gap: 2 },
   headingOfFigures: { justifyContent: 'flex-end' },
+  centred: { justifyContent: 'center', paddingHorizontal: space.hair },
+  wrapped: { flexShrink: 1, textAlign: 'center' },
   cell: { justifyContent: 'center', borderTopWidth: 1, borderTopColor: color.line },
   figure: { alignItems: 'flex-end' },
 });

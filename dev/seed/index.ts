@@ -1,5 +1,7 @@
 import type { Writing } from '@bellwether/server/core/runtime';
 import { seedChat } from './chat';
+import { seedEducation } from './education';
+import { seedSupplies } from './supplies';
 import { seedGoals } from './goals';
 import { seedMembers } from './members';
 import { seedSchedule } from './schedule';
@@ -13,6 +15,8 @@ const featureSeeds = [
   seedSources,
   seedGoals,
   seedPaperwork,
+  seedEducation,
+  seedSupplies,
   seedSchedule,
   seedChat,
 ];

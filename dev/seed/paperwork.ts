@@ -15,7 +15,7 @@ const DOCUMENTS = {
   'Emergency procedures.txt': 'The first-aid kit and the defibrillator are behind the desk.',
 };
 
-async function addTextFile(
+export async function addTextFile(
   work: Work,
   fileName: string,
   text: string,
