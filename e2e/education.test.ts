@@ -1,7 +1,10 @@
 import { requestAccess } from '@bellwether/contract/access-requests/routes';
 import { expect, test } from './support/fixtures';
 
-test('a module is done, confirmed with a double tap for one award, spent and undone @tablet', async ({ company, open }) => {
+test('a module is done, confirmed with a double tap for one award, spent and undone @tablet', async ({
+  company,
+  open,
+}) => {
   const { screen, sheet, page, alert, goTo } = await open(company.server, company.manager, '/more');
   await screen.row('Education').click();
   await screen.button('Add a module').first().click();
@@ -43,7 +46,11 @@ test('a module is done, confirmed with a double tap for one award, spent and und
 });
 
 test('approvers find access requests in Education', async ({ company, open }) => {
-  await company.newcomer.call(requestAccess, { locationId: company.harbor.id, requestedRole: 'front_desk', note: '' });
+  await company.newcomer.call(requestAccess, {
+    locationId: company.harbor.id,
+    requestedRole: 'front_desk',
+    note: '',
+  });
   const { screen } = await open(company.server, company.admin, '/education');
   await screen.getByRole('tab', { name: 'Access requests' }).click();
   await expect(screen.row('Lee Marsh')).toBeVisible();

@@ -3,7 +3,10 @@ import { readFile } from 'node:fs/promises';
 import { addItem } from '../server/test/support/supplies';
 import { expect, test } from './support/fixtures';
 
-test('the desk uses up stock, and the manager is told and exports a shopping list @tablet', async ({ company, open }) => {
+test('the desk uses up stock, and the manager is told and exports a shopping list @tablet', async ({
+  company,
+  open,
+}) => {
   const manager = await open(company.server, company.manager, '/more');
   await manager.screen.row('Supplies').click();
   await manager.screen.button('Add an item').first().click();
@@ -23,7 +26,10 @@ test('the desk uses up stock, and the manager is told and exports a shopping lis
   await expect(screen.text('500 in stock')).toBeVisible();
   await expect(screen.button('Edit item')).toBeHidden();
 
-  const [download] = await Promise.all([manager.page.waitForEvent('download'), manager.screen.button('Shopping list').click()]);
+  const [download] = await Promise.all([
+    manager.page.waitForEvent('download'),
+    manager.screen.button('Shopping list').click(),
+  ]);
   expect(await readFile(await download.path(), 'utf8')).toContain('Harbor Yoga,Paper cups,500,500,cups');
   await manager.header.button(/^Notifications/).click();
   await manager.screen.row('Running low: Paper cups').click();
@@ -32,7 +38,9 @@ test('the desk uses up stock, and the manager is told and exports a shopping lis
 
 test('2,5 counted in Spain is two and a half', async ({ company, open }) => {
   const { id } = await addItem(company);
-  const { screen, sheet } = await open(company.server, company.desk, `/supplies/items/${id}`, { locale: 'es-ES' });
+  const { screen, sheet } = await open(company.server, company.desk, `/supplies/items/${id}`, {
+    locale: 'es-ES',
+  });
   await screen.button('Ajustar o contar').click();
   await sheet.choose('Contar');
   await sheet.field('Cantidad contada').fill('2,5');
@@ -41,8 +49,15 @@ test('2,5 counted in Spain is two and a half', async ({ company, open }) => {
   expect((await company.desk.call(listInventory, {})).items).toMatchObject([{ quantity: 2.5 }]);
 });
 
-test('someone who may not see inventory gets the documents alone', async ({ company: { server, desk }, open }) => {
-  await server.db.updateTable('memberships').set({ withheld: ['inventory.view'] }).where('userId', '=', desk.id).execute();
+test('someone who may not see inventory gets the documents alone', async ({
+  company: { server, desk },
+  open,
+}) => {
+  await server.db
+    .updateTable('memberships')
+    .set({ withheld: ['inventory.view'] })
+    .where('userId', '=', desk.id)
+    .execute();
   const { screen } = await open(server, desk, '/supplies');
   await expect(screen.text('No documents yet')).toBeVisible();
   await expect(screen.getByRole('tab')).toHaveCount(0);

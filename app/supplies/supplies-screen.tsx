@@ -40,7 +40,11 @@ export default function SuppliesScreen(): ReactElement {
     <SplitView
       list={<InventoryList key={current?.id} location={current} tabs={tabs} />}
       detail={id ? <ItemDetail key={id} id={id} /> : null}
-      placeholder={{ icon: 'cube-outline', title: t('supplies.choose'), message: t('supplies.choose_message') }}
+      placeholder={{
+        icon: 'cube-outline',
+        title: t('supplies.choose'),
+        message: t('supplies.choose_message'),
+      }}
     />
   );
 }

@@ -35,13 +35,24 @@ export function CreditAccount({ userId, isNamed }: { userId: string; isNamed?: b
           footer={
             !isOwn && (
               <Inline>
-                {account.balance > 0 && <Button grow kind="secondary" label={t('education.changes.spend.title')} onPress={() => setChange('spend')} />}
+                {account.balance > 0 && (
+                  <Button
+                    grow
+                    kind="secondary"
+                    label={t('education.changes.spend.title')}
+                    onPress={() => setChange('spend')}
+                  />
+                )}
                 <Button grow label={t('education.changes.award.title')} onPress={() => setChange('award')} />
               </Inline>
             )
           }
         >
-          <LedgerTotal label={t('education.balance')} total={account.balance} unit={t('education.credit_unit', { count: account.balance })} />
+          <LedgerTotal
+            label={t('education.balance')}
+            total={account.balance}
+            unit={t('education.credit_unit', { count: account.balance })}
+          />
           <Ledger entries={entries} describe={describe} emptyMessage={t('education.no_entries')} />
           {change && <CreditSheet account={account} change={change} onClose={() => setChange(undefined)} />}
         </Screen>

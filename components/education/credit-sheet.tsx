@@ -25,7 +25,8 @@ export function CreditSheet({ account, change, onClose }: Props): ReactElement {
     schema: Terms,
     defaults: { reason: '' },
     failureField: 'amount',
-    save: ({ amount, reason }) => send({ userId: account.id, delta: change === 'award' ? amount : -amount, reason }).then(onClose),
+    save: ({ amount, reason }) =>
+      send({ userId: account.id, delta: change === 'award' ? amount : -amount, reason }).then(onClose),
   });
   const title = t(`education.changes.${change}.title`);
   return (
@@ -37,7 +38,11 @@ export function CreditSheet({ account, change, onClose }: Props): ReactElement {
       onClose={onClose}
     >
       <NumberField autoFocus label={t('education.sections.credits')} {...form.field('amount')} />
-      <TextField label={t('education.reason')} placeholder={t(`education.changes.${change}.example`)} {...form.field('reason')} />
+      <TextField
+        label={t('education.reason')}
+        placeholder={t(`education.changes.${change}.example`)}
+        {...form.field('reason')}
+      />
     </FormSheet>
   );
 }

@@ -26,7 +26,10 @@ function BalanceList({ location }: { location: Location }): ReactElement {
     >
       <PagedList
         pages={balances}
-        empty={{ icon: 'people-outline', title: t(search ? 'common.no_matches' : 'education.views.progress.none') }}
+        empty={{
+          icon: 'people-outline',
+          title: t(search ? 'common.no_matches' : 'education.views.progress.none'),
+        }}
         renderItem={({ id, name, photoUrl, balance }) => (
           <Row
             hasChevron

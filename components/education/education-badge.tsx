@@ -11,7 +11,8 @@ import { useTraining } from './use-training';
 function TrainingBadge({ location }: { location: Location }): ReactElement | null {
   const { t } = useTranslation();
   const { waiting = [], expiring = [] } = useTraining(location).data ?? {};
-  if (waiting.length > 0) return <Badge label={t('education.to_confirm', { count: waiting.length })} tone="accent" />;
+  if (waiting.length > 0)
+    return <Badge label={t('education.to_confirm', { count: waiting.length })} tone="accent" />;
   const count = expiring.filter(({ isOwn, waiting: renewal }) => isOwn && !renewal).length;
   return count > 0 ? <Badge label={t('education.to_renew', { count })} tone="warning" /> : null;
 }

@@ -15,7 +15,11 @@ interface Props {
   onClose: () => void;
 }
 
-export function MarkSheet({ standing: { person, module, isOwn, today }, onMarked, onClose }: Props): ReactElement {
+export function MarkSheet({
+  standing: { person, module, isOwn, today },
+  onMarked,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const mark = useWrite(markCompletion);
   const form = useSchemaForm({
@@ -26,7 +30,9 @@ export function MarkSheet({ standing: { person, module, isOwn, today }, onMarked
       await mark.send(completion);
       onClose();
       onMarked?.();
-      showConfirmation(isOwn ? t('education.sent') : t('education.confirmed', { name: person.name, count: module.credits }));
+      showConfirmation(
+        isOwn ? t('education.sent') : t('education.confirmed', { name: person.name, count: module.credits }),
+      );
     },
   });
   return (

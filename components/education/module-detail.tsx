@@ -29,7 +29,8 @@ export function ModuleDetail({ id, location }: { id: string; location: Location 
 
   function renderModule({ modules, people, own, standingOf }: Training): ReactElement {
     const module = modules.find((each) => each.id === id);
-    if (!module) return <EmptyState icon="alert-circle-outline" title={describeProblem({ code: 'not_found' })} />;
+    if (!module)
+      return <EmptyState icon="alert-circle-outline" title={describeProblem({ code: 'not_found' })} />;
     const mayEdit = mayEditModule(me, module);
     const team = people
       .filter((person) => person !== own)
@@ -39,7 +40,9 @@ export function ModuleDetail({ id, location }: { id: string; location: Location 
       <Screen
         title={module.title}
         subtitle={`${describeTerms(module, t)} · ${module.locationId ? location.name : t('education.whole_company')}`}
-        actions={mayEdit && <IconButton icon="create-outline" label={t('education.edit')} onPress={editor.open} />}
+        actions={
+          mayEdit && <IconButton icon="create-outline" label={t('education.edit')} onPress={editor.open} />
+        }
       >
         {module.description ? <Text selectable>{module.description}</Text> : null}
         {module.linkUrl ? (
@@ -56,7 +59,13 @@ export function ModuleDetail({ id, location }: { id: string; location: Location 
             <StandingActions standing={standingOf(own, module)} />
           </>
         )}
-        <Attachments ownerType="training_module" ownerId={id} locationId={location.id} mayAttach={mayEdit} mayManage={mayEdit} />
+        <Attachments
+          ownerType="training_module"
+          ownerId={id}
+          locationId={location.id}
+          mayAttach={mayEdit}
+          mayManage={mayEdit}
+        />
         {team.length > 0 && (
           <Section title={t('education.team')}>
             <StandingList sharing="module" standings={team} />

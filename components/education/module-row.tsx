@@ -28,7 +28,9 @@ export function ModuleRow({ module, training: { people, own, standingOf }, ...ro
       trailing={own && <StatusBadge status={standingOf(own, module).status} />}
     >
       {people.some((person) => person !== own) && (
-        <Text variant="detail">{t('education.team_done', { done: trained.length, total: people.length })}</Text>
+        <Text variant="detail">
+          {t('education.team_done', { done: trained.length, total: people.length })}
+        </Text>
       )}
     </Row>
   );

@@ -30,9 +30,16 @@ export function ModuleSheet({ location, module, onClose }: Props): ReactElement 
   const remove = useWrite(deleteModule);
   const form = useSchemaForm({
     schema: NewModule,
-    defaults: module ?? { locationId: isAdmin ? null : location.id, title: '', credits: 1, validMonths: null },
+    defaults: module ?? {
+      locationId: isAdmin ? null : location.id,
+      title: '',
+      credits: 1,
+      validMonths: null,
+    },
     async save({ locationId, ...terms }) {
-      const { id } = await (module ? update.send({ ...terms, id: module.id }) : create.send({ ...terms, locationId }));
+      const { id } = await (module
+        ? update.send({ ...terms, id: module.id })
+        : create.send({ ...terms, locationId }));
       onClose();
       select(id);
     },

@@ -29,12 +29,20 @@ function ModuleList({ location }: { location: Location }): ReactElement {
   function renderModules(training: Training): ReactElement {
     if (training.modules.length === 0) {
       const message = t(add ? 'education.no_modules_message' : 'education.no_modules_message_staff');
-      return <EmptyState icon="school-outline" title={t('education.no_modules')} message={message} action={add} />;
+      return (
+        <EmptyState icon="school-outline" title={t('education.no_modules')} message={message} action={add} />
+      );
     }
     return (
       <ScrollView refreshControl={<PullToRefresh />}>
         {training.modules.map((module) => (
-          <ModuleRow key={module.id} module={module} training={training} isSelected={module.id === selectedId} onPress={() => select(module.id)} />
+          <ModuleRow
+            key={module.id}
+            module={module}
+            training={training}
+            isSelected={module.id === selectedId}
+            onPress={() => select(module.id)}
+          />
         ))}
       </ScrollView>
     );
@@ -51,7 +59,10 @@ function ModuleList({ location }: { location: Location }): ReactElement {
             tone="accent"
             icon="hourglass"
             message={t('education.to_confirm', { count: waiting })}
-            action={{ label: t('education.review'), onPress: () => navigation.navigate('Education', { section: 'waiting' }) }}
+            action={{
+              label: t('education.review'),
+              onPress: () => navigation.navigate('Education', { section: 'waiting' }),
+            }}
           />
         )
       }

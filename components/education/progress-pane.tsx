@@ -19,13 +19,25 @@ export type ProgressView = 'progress' | (typeof LISTS)[number];
 function Progress({ training, view }: { training: Training; view: ProgressView }): ReactElement {
   const { t } = useTranslation();
   if (training.modules.length === 0)
-    return <EmptyState icon="school-outline" title={t('education.no_modules')} message={t('education.no_progress')} />;
+    return (
+      <EmptyState
+        icon="school-outline"
+        title={t('education.no_modules')}
+        message={t('education.no_progress')}
+      />
+    );
   const explanation = t(`education.views.${view}.explanation`);
   if ((view === 'progress' ? training.people : training[view]).length === 0)
-    return <EmptyState icon="school-outline" title={t(`education.views.${view}.none`)} message={explanation} />;
+    return (
+      <EmptyState icon="school-outline" title={t(`education.views.${view}.none`)} message={explanation} />
+    );
   return (
     <>
-      {view === 'progress' ? <TrainingTable training={training} /> : <StandingList standings={training[view]} />}
+      {view === 'progress' ? (
+        <TrainingTable training={training} />
+      ) : (
+        <StandingList standings={training[view]} />
+      )}
       <Text variant="detail">{explanation}</Text>
     </>
   );

@@ -16,7 +16,8 @@ export function StandingFacts({ standing }: { standing: Standing }): ReactElemen
   const { t } = useTranslation();
   const format = useFormat();
   const { status, confirmed, waiting, today, isOwn } = standing;
-  const dateOf = (day: string | null | undefined): string | null | undefined => day && format.day(day, { dateStyle: 'medium' });
+  const dateOf = (day: string | null | undefined): string | null | undefined =>
+    day && format.day(day, { dateStyle: 'medium' });
   const renewable = confirmed && renewableFrom(confirmed);
   return (
     <Facts
@@ -28,7 +29,10 @@ export function StandingFacts({ standing }: { standing: Standing }): ReactElemen
         },
         { label: t('education.completed_on'), value: dateOf((waiting ?? confirmed)?.completedOn) },
         { label: t('education.confirmed_by'), value: !waiting && confirmed?.approverName },
-        { label: t(waiting ? 'education.previous_until' : 'education.valid_until'), value: dateOf(confirmed?.expiresOn) },
+        {
+          label: t(waiting ? 'education.previous_until' : 'education.valid_until'),
+          value: dateOf(confirmed?.expiresOn),
+        },
         { label: t('education.renewable_from'), value: renewable && renewable > today && dateOf(renewable) },
       ]}
     />

@@ -4,7 +4,13 @@ import { StandingActions } from './standing-actions';
 import { StandingFacts } from './standing-facts';
 import type { Standing } from './use-training';
 
-export function StandingSheet({ standing, onClose }: { standing: Standing; onClose: () => void }): ReactElement {
+export function StandingSheet({
+  standing,
+  onClose,
+}: {
+  standing: Standing;
+  onClose: () => void;
+}): ReactElement {
   return (
     <Sheet
       title={standing.module.title}

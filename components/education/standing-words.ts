@@ -20,10 +20,16 @@ export function describeTerms({ credits, validMonths }: TrainingModule, t: TFunc
 }
 
 /** The date that matters most. */
-export function describeDate({ confirmed, waiting, today }: Standing, t: TFunction, format: Format): string | undefined {
+export function describeDate(
+  { confirmed, waiting, today }: Standing,
+  t: TFunction,
+  format: Format,
+): string | undefined {
   const expiresOn = !waiting && confirmed?.expiresOn;
   if (expiresOn)
-    return t(expiresOn < today ? 'education.expired_on' : 'education.expires_on', { day: format.nearDay(expiresOn, today) });
+    return t(expiresOn < today ? 'education.expired_on' : 'education.expires_on', {
+      day: format.nearDay(expiresOn, today),
+    });
   const latest = waiting ?? confirmed;
   return latest && t('education.done_on', { day: format.nearDay(latest.completedOn, today) });
 }

@@ -15,7 +15,11 @@ import type { Training } from './use-training';
 const COLUMN_WIDTH = 92;
 
 /** People by modules. A cell opens that standing, and a name all of that person's. */
-export function TrainingTable({ training: { people, modules, standingOf } }: { training: Training }): ReactElement {
+export function TrainingTable({
+  training: { people, modules, standingOf },
+}: {
+  training: Training;
+}): ReactElement {
   const { t } = useTranslation();
   const [opened, setOpened] = useState<{ personId?: string; moduleId?: string }>({});
   const openPerson = people.find(({ id }) => id === opened.personId);
@@ -54,10 +58,15 @@ export function TrainingTable({ training: { people, modules, standingOf } }: { t
         }))}
         onOpen={({ id }) => setOpened({ personId: id })}
       />
-      {openPerson && openModule && <StandingSheet standing={standingOf(openPerson, openModule)} onClose={close} />}
+      {openPerson && openModule && (
+        <StandingSheet standing={standingOf(openPerson, openModule)} onClose={close} />
+      )}
       {openPerson && !openModule && (
         <Sheet title={openPerson.name} onClose={close}>
-          <StandingList sharing="person" standings={modules.map((module) => standingOf(openPerson, module))} />
+          <StandingList
+            sharing="person"
+            standings={modules.map((module) => standingOf(openPerson, module))}
+          />
         </Sheet>
       )}
     </>

@@ -29,7 +29,10 @@ export interface Training extends TrainingTable {
   expiring: Standing[];
 }
 
-function earliestFirst(standings: Standing[], dateOf: (standing: Standing) => string | null | undefined): Standing[] {
+function earliestFirst(
+  standings: Standing[],
+  dateOf: (standing: Standing) => string | null | undefined,
+): Standing[] {
   return standings.sort((first, second) => String(dateOf(first)).localeCompare(String(dateOf(second))));
 }
 
@@ -39,7 +42,16 @@ function arrange(table: TrainingTable, viewerId: string, today: string): Trainin
     const confirmed = completions.find(({ state }) => state === 'confirmed');
     const waiting = completions.find(({ state }) => state === 'waiting');
     const status = waiting ? 'waiting' : confirmed ? validityOf(confirmed, today) : 'to_do';
-    return { id: person.id + module.id, person, module, isOwn: person.id === viewerId, today, confirmed, waiting, status };
+    return {
+      id: person.id + module.id,
+      person,
+      module,
+      isOwn: person.id === viewerId,
+      today,
+      confirmed,
+      waiting,
+      status,
+    };
   }
   const all = table.people.flatMap((person) => table.modules.map((module) => standingOf(person, module)));
   const waiting = all.filter((standing) => standing.waiting && !standing.isOwn);

@@ -14,7 +14,11 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useWrite } from '@/hooks/use-write';
 
 const WAYS = ['take', 'add', 'count'] as const;
-const USUAL_REASONS = { take: ['used', 'sold', 'damaged'], add: ['delivery', 'returned'], count: [] } as const;
+const USUAL_REASONS = {
+  take: ['used', 'sold', 'damaged'],
+  add: ['delivery', 'returned'],
+  count: [],
+} as const;
 
 // The way gives the delta its sign, since a phone's number pad has no minus.
 const Adjustment = z.discriminatedUnion('way', [
@@ -64,7 +68,14 @@ export function AdjustSheet({ item, onClose }: { item: InventoryItem; onClose: (
       <Inline wrap>
         {USUAL_REASONS[way].map((usual) => {
           const label = t(`supplies.reasons.${usual}`);
-          return <Chip key={usual} label={label} isActive={reason.value === label} onPress={() => reason.onChange(label)} />;
+          return (
+            <Chip
+              key={usual}
+              label={label}
+              isActive={reason.value === label}
+              onPress={() => reason.onChange(label)}
+            />
+          );
         })}
       </Inline>
     </FormSheet>

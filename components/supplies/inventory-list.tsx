@@ -26,7 +26,13 @@ interface Props {
   tabs: ReactNode;
 }
 
-function LowStockBar({ locationId, isLowOnly }: { locationId?: string; isLowOnly: boolean }): ReactElement | null {
+function LowStockBar({
+  locationId,
+  isLowOnly,
+}: {
+  locationId?: string;
+  isLowOnly: boolean;
+}): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation<'Supplies'>();
   const download = useDownload();
@@ -49,7 +55,9 @@ function LowStockBar({ locationId, isLowOnly }: { locationId?: string; isLowOnly
           icon="download-outline"
           label={t('supplies.shopping_list')}
           isBusy={download.isPending}
-          onPress={() => download.openExport(exportShoppingList, { locationId }, `${t('supplies.shopping_list')}.csv`)}
+          onPress={() =>
+            download.openExport(exportShoppingList, { locationId }, `${t('supplies.shopping_list')}.csv`)
+          }
         />
       )}
     </Inline>
@@ -88,11 +96,15 @@ export function InventoryList({ location, tabs }: Props): ReactElement {
       <PagedList
         pages={items}
         empty={explainEmpty()}
-        renderItem={(item) => <ItemRow item={item} isSelected={item.id === selectedId} onPress={() => select(item.id)} />}
+        renderItem={(item) => (
+          <ItemRow item={item} isSelected={item.id === selectedId} onPress={() => select(item.id)} />
+        )}
       />
       {sheet.isOpen && <ItemSheet locationId={location?.id} onClose={sheet.close} />}
     </ListScreen>
   );
 }
 
-const styles = StyleSheet.create({ bar: { justifyContent: 'space-between', rowGap: 0, marginVertical: -space.hair } });
+const styles = StyleSheet.create({
+  bar: { justifyContent: 'space-between', rowGap: 0, marginVertical: -space.hair },
+});

@@ -48,9 +48,19 @@ export function ItemSheet({ locationId, item, onClose }: Props): ReactElement {
       <TextField label={t('supplies.name')} autoFocus={!item} {...form.field('name')} />
       <Inline gap="snug">
         {!item && <NumberField grow label={t('supplies.in_stock')} {...form.field('quantity')} />}
-        <TextField grow label={t('supplies.unit')} placeholder={t('supplies.unit_example')} autoCapitalize="none" {...form.field('unit')} />
+        <TextField
+          grow
+          label={t('supplies.unit')}
+          placeholder={t('supplies.unit_example')}
+          autoCapitalize="none"
+          {...form.field('unit')}
+        />
       </Inline>
-      <NumberField label={t('supplies.level')} hint={t('supplies.level_hint')} {...form.field('lowStockAt')} />
+      <NumberField
+        label={t('supplies.level')}
+        hint={t('supplies.level_hint')}
+        {...form.field('lowStockAt')}
+      />
       {item && (
         <ConfirmButton
           icon="trash-outline"

@@ -81,7 +81,13 @@ export function Ledger<Entry extends { id: string; delta: number }>({
   return (
     <Section title={t('common.history')}>
       <Loaded query={entries}>
-        {(items) => (items.length > 0 ? <RowGroup>{items.map(renderEntry)}</RowGroup> : <Text tone="muted">{emptyMessage}</Text>)}
+        {(items) =>
+          items.length > 0 ? (
+            <RowGroup>{items.map(renderEntry)}</RowGroup>
+          ) : (
+            <Text tone="muted">{emptyMessage}</Text>
+          )
+        }
       </Loaded>
       <ShowMore pages={entries} />
     </Section>

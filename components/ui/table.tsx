@@ -68,7 +68,12 @@ export function Table<Line extends { id: string; name: string }>({
         onPress={() => setSort({ column, direction })}
         style={[styles.heading, alignment, isMatrix && { height: lineHeight.height + space.snug }]}
       >
-        <Text variant="detail" tone={isSorted ? 'accent' : 'muted'} numberOfLines={isMatrix ? 3 : 1} style={isMatrix && styles.wrapped}>
+        <Text
+          variant="detail"
+          tone={isSorted ? 'accent' : 'muted'}
+          numberOfLines={isMatrix ? 3 : 1}
+          style={isMatrix && styles.wrapped}
+        >
           {title}
         </Text>
         {isSorted && <Icon name={sort.direction > 0 ? 'arrow-up' : 'arrow-down'} size={12} />}

@@ -21,7 +21,8 @@ interface SampleModule extends ModuleTerms {
 const MODULES: SampleModule[] = [
   {
     title: 'CPR and AED',
-    description: 'Everyone on the floor holds a current certificate. Book an in-person class, and show your card to your manager. The studio pays.',
+    description:
+      'Everyone on the floor holds a current certificate. Book an in-person class, and show your card to your manager. The studio pays.',
     linkUrl: 'https://example.com/cpr-classes',
     credits: 4,
     validMonths: 24,
@@ -29,14 +30,26 @@ const MODULES: SampleModule[] = [
   },
   {
     title: 'Front desk basics',
-    description: 'Checking in, selling a class pack, freezing a membership and closing the till. Shadow two shifts, then run one.',
+    description:
+      'Checking in, selling a class pack, freezing a membership and closing the till. Shadow two shifts, then run one.',
     handout: ['Desk checklist.txt', 'Greet by name, check in, offer water, book the next class.'],
     credits: 2,
-    confirmed: { ari: 720, desk: 690, tess: 680, manager: 600, kim: 590, colleague: 230, noa: 160, omar: 70, remy: 25 },
+    confirmed: {
+      ari: 720,
+      desk: 690,
+      tess: 680,
+      manager: 600,
+      kim: 590,
+      colleague: 230,
+      noa: 160,
+      omar: 70,
+      remy: 25,
+    },
   },
   {
     title: 'Winning members back',
-    description: 'How to call someone who has stopped coming: ask, listen, and offer one class at a set time.',
+    description:
+      'How to call someone who has stopped coming: ask, listen, and offer one class at a set time.',
     linkUrl: 'https://example.com/win-back-calls',
     handout: ['Call outline.txt', 'We missed you. What changed? Would Thursday at six suit you?'],
     credits: 3,
@@ -85,18 +98,38 @@ export async function seedEducation(work: Writing, { studios, people }: SampleCo
   }
 
   for (const { studio, handout, confirmed, waiting = {}, ...terms } of MODULES) {
-    const { id: moduleId } = await createModule(admin, { ...terms, locationId: studio && studios[studio].id });
-    if (handout) await addTextFile(admin, ...handout, { locationId: studios.harbor.id, ownerType: 'training_module', ownerId: moduleId });
+    const { id: moduleId } = await createModule(admin, {
+      ...terms,
+      locationId: studio && studios[studio].id,
+    });
+    if (handout)
+      await addTextFile(admin, ...handout, {
+        locationId: studios.harbor.id,
+        ownerType: 'training_module',
+        ownerId: moduleId,
+      });
     for (const [person, daysAgo] of Object.entries({ ...confirmed, ...waiting }) as [PersonKey, number][]) {
-      const completion = { moduleId, userId: people[person], completedOn: shiftDay(studios.lakeview.today, -daysAgo - 1) };
+      const completion = {
+        moduleId,
+        userId: people[person],
+        completedOn: shiftDay(studios.lakeview.today, -daysAgo - 1),
+      };
       const actorId = person in waiting ? people[person] : managerOf(person);
       steps.push({ daysAgo, actorId, take: (actor) => markCompletion(actor, completion) });
     }
   }
   for (const [person, daysAgo, delta, reason] of CREDITS)
-    steps.push({ daysAgo, actorId: managerOf(person), take: (actor) => changeCredits(actor, { userId: people[person], delta, reason }) });
+    steps.push({
+      daysAgo,
+      actorId: managerOf(person),
+      take: (actor) => changeCredits(actor, { userId: people[person], delta, reason }),
+    });
 
   for (const { daysAgo, actorId, take } of steps.sort((first, second) => second.daysAgo - first.daysAgo))
     await take(await actingAs(work, actorId, after(work.now, -daysAgo * DAY_MS)));
-  await work.db.deleteFrom('notifications').where('category', '=', 'training').where('createdAt', '<', after(work.now, -7 * DAY_MS).toISOString()).execute();
+  await work.db
+    .deleteFrom('notifications')
+    .where('category', '=', 'training')
+    .where('createdAt', '<', after(work.now, -7 * DAY_MS).toISOString())
+    .execute();
 }

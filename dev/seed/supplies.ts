@@ -18,8 +18,20 @@ interface SampleItem {
 
 const ITEMS: SampleItem[] = [
   { name: 'Mat cleaner', unit: 'liters', lowStockAt: 4, weekly: [1.5, 'Used'], lowAt: ['harbor'] },
-  { name: 'Grip socks', unit: 'pairs', lowStockAt: 20, weekly: [9, 'Sold'], lowAt: ['northside', 'eastgate'] },
-  { name: 'Toilet paper', unit: 'rolls', lowStockAt: 24, weekly: [14, 'Used'], lowAt: ['harbor', 'lakeview'] },
+  {
+    name: 'Grip socks',
+    unit: 'pairs',
+    lowStockAt: 20,
+    weekly: [9, 'Sold'],
+    lowAt: ['northside', 'eastgate'],
+  },
+  {
+    name: 'Toilet paper',
+    unit: 'rolls',
+    lowStockAt: 24,
+    weekly: [14, 'Used'],
+    lowAt: ['harbor', 'lakeview'],
+  },
   { name: 'Hand towels', unit: 'towels', lowStockAt: 60, weekly: [4, 'Damaged'] },
   { name: 'Coconut water', unit: 'cartons', lowStockAt: 24, weekly: [17, 'Sold'], lowAt: ['lakeview'] },
   { name: 'Disinfectant wipes', unit: 'tubs', lowStockAt: 6, weekly: [3, 'Used'] },
@@ -32,15 +44,26 @@ const ITEMS: SampleItem[] = [
 export async function seedSupplies(work: Writing, { studios, people }: SampleCompany): Promise<void> {
   for (const { id: locationId, key, staffIds, today, timezone } of Object.values(studios)) {
     const onShift = (turn: number, daysAgo: number, time: string): Promise<Work> =>
-      actingAs(work, staffIds[turn % staffIds.length] ?? people.admin, instantAt(shiftDay(today, -daysAgo), time, timezone));
+      actingAs(
+        work,
+        staffIds[turn % staffIds.length] ?? people.admin,
+        instantAt(shiftDay(today, -daysAgo), time, timezone),
+      );
 
     for (const { weekly, lowAt, ...item } of ITEMS) {
       const [amount, reason] = weekly;
       const use = { delta: -amount, reason };
-      const { id } = await createItem(await onShift(0, 30, '10:15'), { ...item, locationId, quantity: item.lowStockAt + 3 * amount });
+      const { id } = await createItem(await onShift(0, 30, '10:15'), {
+        ...item,
+        locationId,
+        quantity: item.lowStockAt + 3 * amount,
+      });
       await adjustStock(await onShift(1, 23, '18:40'), id, use);
       await countStock(await onShift(2, 15, '20:05'), id, { quantity: item.lowStockAt + amount, reason: '' });
-      await adjustStock(await onShift(0, 11, '11:30'), id, { delta: (lowAt?.includes(key) ? 1 : 6) * amount, reason: 'Delivery' });
+      await adjustStock(await onShift(0, 11, '11:30'), id, {
+        delta: (lowAt?.includes(key) ? 1 : 6) * amount,
+        reason: 'Delivery',
+      });
       await adjustStock(await onShift(3, 7, '07:20'), id, use);
       await adjustStock(await onShift(1, 1, '17:55'), id, { ...use, delta: -2 * amount });
     }

@@ -11,16 +11,22 @@ import { inboxOf } from './support/inbox';
 import type { TestPerson } from './support/test-server';
 
 const deltasOf = async (person: TestPerson) =>
-  (await person.call(routes.listCreditEntries, { userId: person.id })).items.map(({ delta }) => delta).reverse();
+  (await person.call(routes.listCreditEntries, { userId: person.id })).items
+    .map(({ delta }) => delta)
+    .reverse();
 
 const completionsOfDesk = async ({ desk, harbor }: Company) =>
   (await desk.call(routes.getTrainingTable, { locationId: harbor.id })).people[0].completions;
 
 describe('completing a module', () => {
-  test('it waits for a manager, and confirming it many times at once makes one award', async ({ company }) => {
+  test('it waits for a manager, and confirming it many times at once makes one award', async ({
+    company,
+  }) => {
     const { desk, manager, admin } = company;
     const moduleId = (await addModule(company)).id;
-    const [{ id, state }, again] = await Promise.all([1, 2].map(() => desk.call(routes.markCompletion, { moduleId })));
+    const [{ id, state }, again] = await Promise.all(
+      [1, 2].map(() => desk.call(routes.markCompletion, { moduleId })),
+    );
     expect([state, again.id]).toEqual(['waiting', id]);
     expect(await deltasOf(desk)).toEqual([]);
     expect(await inboxOf(manager)).toEqual(['Sam Ortiz finished CPR. It waits for you to confirm it.']);
@@ -31,11 +37,15 @@ describe('completing a module', () => {
     ]);
     expect(await deltasOf(desk)).toEqual([4]);
     expect(await inboxOf(desk)).toEqual([expect.stringContaining('You earned 4 credits.')]);
-    await expect(desk.call(routes.markCompletion, { moduleId })).rejects.toMatchObject({ code: 'training_done' });
+    await expect(desk.call(routes.markCompletion, { moduleId })).rejects.toMatchObject({
+      code: 'training_done',
+    });
     await expect(desk.call(routes.dismissCompletion, { id })).rejects.toMatchObject({ status: 409 });
   });
 
-  test('undoing reverses what was awarded, once, even if it was spent or the module has changed', async ({ company }) => {
+  test('undoing reverses what was awarded, once, even if it was spent or the module has changed', async ({
+    company,
+  }) => {
     const { desk, manager, admin } = company;
     const moduleId = (await addModule(company)).id;
     const { id, approvedBy } = await manager.call(routes.markCompletion, { moduleId, userId: desk.id });
@@ -47,7 +57,9 @@ describe('completing a module', () => {
     expect(await completionsOfDesk(company)).toEqual([]);
   });
 
-  test('a waiting one is withdrawn by its person or declined by a manager, and by nobody else', async ({ company }) => {
+  test('a waiting one is withdrawn by its person or declined by a manager, and by nobody else', async ({
+    company,
+  }) => {
     const { desk, manager, colleague } = company;
     const moduleId = (await addModule(company)).id;
     for (const person of [desk, manager]) {
@@ -64,7 +76,9 @@ describe('completing a module', () => {
     const own = { status: 403, code: 'training_own' };
     const { id } = await manager.call(routes.markCompletion, { moduleId: (await addModule(company)).id });
     await expect(manager.call(routes.confirmCompletion, { id })).rejects.toMatchObject(own);
-    await expect(manager.call(routes.changeCredits, { userId: manager.id, delta: 9, reason: 'Merit' })).rejects.toMatchObject(own);
+    await expect(
+      manager.call(routes.changeCredits, { userId: manager.id, delta: 9, reason: 'Merit' }),
+    ).rejects.toMatchObject(own);
     expect(await inboxOf(admin)).toHaveLength(1);
     await admin.call(routes.confirmCompletion, { id });
     await expect(manager.call(routes.undoCompletion, { id })).rejects.toMatchObject(own);
@@ -78,7 +92,11 @@ describe('who sees what', () => {
     await addModule(company, { title: 'Reformers', locationId: northside.id });
     const tableFor = (person: TestPerson) => person.call(routes.getTrainingTable, { locationId: harbor.id });
     expect(await tableFor(desk)).toMatchObject({ modules: [{ title: 'CPR' }], people: [{ id: desk.id }] });
-    expect((await tableFor(manager)).people.map(({ name }) => name)).toEqual(['Dee Walsh', 'Jo Park', 'Sam Ortiz']);
+    expect((await tableFor(manager)).people.map(({ name }) => name)).toEqual([
+      'Dee Walsh',
+      'Jo Park',
+      'Sam Ortiz',
+    ]);
 
     const refusals = await Promise.all([
       desk.request(routes.getBalance, { id: colleague.id }),
@@ -88,7 +106,9 @@ describe('who sees what', () => {
     expect(refusals.map(({ status }) => status)).toEqual([403, 403, 403]);
   });
 
-  test("a location's module is that location's to confirm, also for someone who works at two", async ({ company }) => {
+  test("a location's module is that location's to confirm, also for someone who works at two", async ({
+    company,
+  }) => {
     const { server, harbor, northside, desk, manager, outsider } = company;
     const shared = await server.addPerson('front_desk', [harbor, northside]);
     const moduleId = (await addModule(company, { locationId: northside.id })).id;
@@ -111,7 +131,9 @@ describe('who sees what', () => {
       manager.request(uploadAttachment, { form }),
     ]);
     expect(refusals.map(({ status }) => status)).toEqual([403, 403, 403, 403]);
-    await expect(admin.call(routes.updateModule, { id, linkUrl: 'javascript:alert(1)' })).rejects.toMatchObject({ status: 400 });
+    await expect(
+      admin.call(routes.updateModule, { id, linkUrl: 'javascript:alert(1)' }),
+    ).rejects.toMatchObject({ status: 400 });
 
     await admin.call(uploadAttachment, { form });
     expect((await outsider.call(listAttachments, owner)).items).toHaveLength(1);
@@ -128,7 +150,9 @@ describe('expiry', () => {
     return company.manager.call(routes.markCompletion, { moduleId, userId: company.desk.id, completedOn });
   }
 
-  test("the person and their manager are told once, 30 days ahead, in the location's morning", async ({ company }) => {
+  test("the person and their manager are told once, 30 days ahead, in the location's morning", async ({
+    company,
+  }) => {
     const { server, desk, manager, outsider } = company;
     expect(await certifyDesk(company, '2025-02-21')).toMatchObject({ expiresOn: '2027-02-21' });
     for (const now of ['2027-01-22T03:00:00Z', '2027-01-22T13:05:00Z']) {
@@ -148,22 +172,30 @@ describe('expiry', () => {
   test('renewing earns the credits again, and undoing it lets the earlier one stand', async ({ company }) => {
     const { desk, manager } = company;
     const { moduleId } = await certifyDesk(company, '2025-02-01');
-    const renew = (completedOn?: string) => manager.call(routes.markCompletion, { moduleId, userId: desk.id, completedOn });
+    const renew = (completedOn?: string) =>
+      manager.call(routes.markCompletion, { moduleId, userId: desk.id, completedOn });
     await expect(renew('2027-01-22')).rejects.toMatchObject({ code: 'training_in_future' });
     const { id } = await renew('2027-01-20');
     expect(await completionsOfDesk(company)).toMatchObject([{ expiresOn: '2029-01-20' }]);
-    await expect(renew()).rejects.toMatchObject({ code: 'training_renewal_early', values: { day: '2028-01-21' } });
+    await expect(renew()).rejects.toMatchObject({
+      code: 'training_renewal_early',
+      values: { day: '2028-01-21' },
+    });
 
     await manager.call(routes.undoCompletion, { id });
     expect(await completionsOfDesk(company)).toMatchObject([{ state: 'confirmed', expiresOn: '2027-02-01' }]);
     expect(await deltasOf(desk)).toEqual([4, 4, -4]);
   });
 
-  test('a shorter term holds for past completions, which end on the last day of a shorter month', async ({ company }) => {
+  test('a shorter term holds for past completions, which end on the last day of a shorter month', async ({
+    company,
+  }) => {
     const { moduleId } = await certifyDesk(company, '2025-08-31');
     await company.admin.call(routes.updateModule, { id: moduleId, validMonths: 6 });
     await company.server.runJob(warnOfExpiry);
-    expect(await inboxOf(company.manager)).toEqual(['Sam Ortiz needs to renew CPR. It expired on Feb 28, 2026.']);
+    expect(await inboxOf(company.manager)).toEqual([
+      'Sam Ortiz needs to renew CPR. It expired on Feb 28, 2026.',
+    ]);
   });
 
   test('what expires and what waits are counted where their people work', async ({ company }) => {
@@ -173,7 +205,9 @@ describe('expiry', () => {
     await manager.call(routes.markCompletion, { moduleId });
     const { completedAt } = await colleague.call(routes.markCompletion, { moduleId });
     await server.write(async (work) => {
-      expect(await countExpiringTraining(work, [harbor, northside])).toEqual([{ locationId: harbor.id, count: 1 }]);
+      expect(await countExpiringTraining(work, [harbor, northside])).toEqual([
+        { locationId: harbor.id, count: 1 },
+      ]);
       expect(await countWaitingCompletions(work, [harbor.id, northside.id], manager.id)).toEqual([
         { locationId: harbor.id, count: 1, oldestAt: completedAt },
       ]);
@@ -183,7 +217,8 @@ describe('expiry', () => {
 
 test("spending can't take a balance below zero, even all at once", async ({ company }) => {
   const { desk, manager, harbor } = company;
-  const change = (delta: number) => manager.request(routes.changeCredits, { userId: desk.id, delta, reason: 'Workshop' });
+  const change = (delta: number) =>
+    manager.request(routes.changeCredits, { userId: desk.id, delta, reason: 'Workshop' });
   await change(5);
   const answers = await Promise.all([-2, -2, -2, -2].map(change));
   expect(answers.map(({ status }) => status).sort()).toEqual([200, 200, 409, 409]);

@@ -7,5 +7,7 @@ export async function inboxOf(person: TestPerson) {
   const { items } = await person.call(listNotifications, {});
   return items
     .reverse()
-    .map(({ payload: { type, values } }) => ['title', 'body'].map((part) => word('en', `notifications.${type}.${part}`, values)).join('. '));
+    .map(({ payload: { type, values } }) =>
+      ['title', 'body'].map((part) => word('en', `notifications.${type}.${part}`, values)).join('. '),
+    );
 }

@@ -39,7 +39,7 @@ async function keepMonth({ db }: Writing, startsOn: string): Promise<void> {
 
 export const keepShortfalls: Job = {
   name: 'keep-shortfalls',
-  cron: '7-59/15 * * * *',
+  cron: '7,22,37,52 * * * *',
   async run(scope) {
     // A month that ended a day ago in UTC has ended everywhere.
     const openFrom = firstDayOf(monthOf(after(scope.now, -DAY_MS).toISOString()));
