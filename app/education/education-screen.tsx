@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessRequestList } from '@/components/access-requests/access-request-list';
 import { CreditsPane } from '@/components/education/credits-pane';
-import { EducationFrame } from '@/components/education/education-frame';
+import { EducationFrame, EducationTabs } from '@/components/education/education-frame';
 import { ModulesPane } from '@/components/education/modules-pane';
 import { ProgressPane } from '@/components/education/progress-pane';
 import { AtOneLocation } from '@/components/locations/at-one-location';
@@ -29,10 +29,15 @@ export default function EducationScreen(): ReactElement {
 
   if (approvesAccess && (section === 'access' || !seesTraining)) {
     return (
-      <EducationFrame section="access" subtitle={t('access_requests.menu_detail')}>
+      <EducationFrame tab="access" subtitle={t('access_requests.menu_detail')}>
         <AccessRequestList />
       </EducationFrame>
     );
   }
-  return <AtOneLocation title={t('education.title')}>{renderSection}</AtOneLocation>;
+  const tab = section === 'waiting' || section === 'expiring' ? 'progress' : section;
+  return (
+    <AtOneLocation title={t('education.title')} tabs={<EducationTabs tab={tab} />}>
+      {renderSection}
+    </AtOneLocation>
+  );
 }

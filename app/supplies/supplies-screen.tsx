@@ -31,7 +31,7 @@ export default function SuppliesScreen(): ReactElement {
   );
   if (!id && seesDocuments && (chosen === 'documents' || !seesInventory)) {
     return (
-      <AtOneLocation title={title}>
+      <AtOneLocation title={title} tabs={tabs}>
         {(location) => <DocumentsPane location={location} title={title} tabs={tabs} />}
       </AtOneLocation>
     );

@@ -20,7 +20,7 @@ function BalanceList({ location }: { location: Location }): ReactElement {
   const balances = usePages(listBalances, { locationId: location.id, search });
   return (
     <EducationFrame
-      section="credits"
+      tab="credits"
       subtitle={t('education.team_at', { name: location.name })}
       toolbar={<SearchBox label={t('common.search_people')} onSearch={setSearch} />}
     >
@@ -51,7 +51,7 @@ export function CreditsPane({ location }: { location: Location }): ReactElement 
   const { selectedId } = useSelection('Credits');
   if (!useCan('credits.award')) {
     return (
-      <EducationFrame section="credits" subtitle={t('education.your_credits')}>
+      <EducationFrame tab="credits" subtitle={t('education.your_credits')}>
         <CreditAccount userId={me.id} />
       </EducationFrame>
     );

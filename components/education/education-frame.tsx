@@ -5,10 +5,26 @@ import { ListScreen } from '@/components/ui/screen';
 import { useCan } from '@/hooks/use-me';
 import { useNavigation } from '@/hooks/use-navigation';
 
-const SECTIONS = ['modules', 'progress', 'credits', 'access'] as const;
+const TABS = ['modules', 'progress', 'credits', 'access'] as const;
+type Tab = (typeof TABS)[number];
+
+export function EducationTabs({ tab }: { tab: Tab }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const seesTraining = useCan('training.view');
+  const approvesAccess = useCan('access_requests.approve');
+  const allowed = TABS.filter((value) => (value === 'access' ? approvesAccess : seesTraining));
+  return (
+    <ChipTabs
+      options={allowed.map((value) => ({ value, label: t(`education.sections.${value}`) }))}
+      value={tab}
+      onChange={(section) => navigation.navigate('Education', { section })}
+    />
+  );
+}
 
 interface Props {
-  section: (typeof SECTIONS)[number];
+  tab: Tab;
   subtitle: string;
   actions?: ReactNode;
   /** Under the tabs. */
@@ -17,23 +33,15 @@ interface Props {
 }
 
 /** The heading and tabs that Education's sections share. */
-export function EducationFrame({ section, toolbar, ...screen }: Props): ReactElement {
+export function EducationFrame({ tab, toolbar, ...screen }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const seesTraining = useCan('training.view');
-  const approvesAccess = useCan('access_requests.approve');
-  const sections = SECTIONS.filter((value) => (value === 'access' ? approvesAccess : seesTraining));
   return (
     <ListScreen
       {...screen}
       title={t('education.title')}
       toolbar={
         <>
-          <ChipTabs
-            options={sections.map((value) => ({ value, label: t(`education.sections.${value}`) }))}
-            value={section}
-            onChange={(chosen) => navigation.navigate('Education', { section: chosen })}
-          />
+          <EducationTabs tab={tab} />
           {toolbar}
         </>
       }

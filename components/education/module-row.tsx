@@ -20,14 +20,19 @@ export function ModuleRow({ module, training: { people, own, standingOf }, ...ro
   const trained = people
     .map((person) => standingOf(person, module))
     .filter(({ confirmed, today }) => confirmed && validityOf(confirmed, today) !== 'expired');
+  const seesTeam = people.some((person) => person !== own);
+  const status = own && standingOf(own, module).status;
+  // Beside the team's figures, one's own "Done" would read as the team's.
+  const showsStatus = status && !(seesTeam && status === 'done');
   return (
     <Row
       {...row}
+      hasChevron
       title={module.title}
       detail={describeTerms(module, t)}
-      trailing={own && <StatusBadge status={standingOf(own, module).status} />}
+      trailing={showsStatus && <StatusBadge status={status} />}
     >
-      {people.some((person) => person !== own) && (
+      {seesTeam && (
         <Text variant="detail">
           {t('education.team_done', { done: trained.length, total: people.length })}
         </Text>

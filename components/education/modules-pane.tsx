@@ -50,7 +50,7 @@ function ModuleList({ location }: { location: Location }): ReactElement {
 
   return (
     <EducationFrame
-      section="modules"
+      tab="modules"
       subtitle={t('education.training_at', { name: location.name })}
       actions={add && <AddButton {...add} />}
       toolbar={

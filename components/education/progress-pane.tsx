@@ -54,7 +54,7 @@ export function ProgressPane({ location, view }: { location: Location; view: Pro
   }));
   return (
     <EducationFrame
-      section="progress"
+      tab="progress"
       subtitle={t(seesTeam ? 'education.team_at' : 'education.yours_at', { name: location.name })}
       toolbar={
         seesTeam && (

@@ -12,11 +12,13 @@ import { LocationSheet } from './location-sheet';
 
 interface Props {
   title: string;
+  /** For a screen whose other sections need no location. */
+  tabs?: ReactNode;
   children: (location: Location) => ReactNode;
 }
 
 /** For a screen that needs one location. It starts afresh on a switch, and under "All locations" offers them. */
-export function AtOneLocation({ title, children }: Props): ReactElement {
+export function AtOneLocation({ title, tabs, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { locations } = useMe();
   const current = useCurrentLocation();
@@ -25,6 +27,7 @@ export function AtOneLocation({ title, children }: Props): ReactElement {
 
   return (
     <Screen title={title} subtitle={t('locations.choose')}>
+      {tabs}
       {locations.length === 0 ? (
         <EmptyState
           icon="business-outline"

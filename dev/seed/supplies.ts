@@ -42,7 +42,8 @@ const ITEMS: SampleItem[] = [
 
 /** A month of use, deliveries and counts, which leaves a few items low. */
 export async function seedSupplies(work: Writing, { studios, people }: SampleCompany): Promise<void> {
-  for (const { id: locationId, key, staffIds, today, timezone } of Object.values(studios)) {
+  for (const [studioIndex, studio] of Object.values(studios).entries()) {
+    const { id: locationId, key, staffIds, today, timezone } = studio;
     const onShift = (turn: number, daysAgo: number, time: string): Promise<Work> =>
       actingAs(
         work,
@@ -56,15 +57,18 @@ export async function seedSupplies(work: Writing, { studios, people }: SampleCom
       const { id } = await createItem(await onShift(0, 30, '10:15'), {
         ...item,
         locationId,
-        quantity: item.lowStockAt + 3 * amount,
+        quantity: item.lowStockAt + 4 * amount,
       });
       await adjustStock(await onShift(1, 23, '18:40'), id, use);
-      await countStock(await onShift(2, 15, '20:05'), id, { quantity: item.lowStockAt + amount, reason: '' });
+      await countStock(await onShift(2, 15, '20:05'), id, {
+        quantity: item.lowStockAt + 2 * amount,
+        reason: '',
+      });
       await adjustStock(await onShift(0, 11, '11:30'), id, {
-        delta: (lowAt?.includes(key) ? 1 : 6) * amount,
+        delta: (lowAt?.includes(key) ? 1 : 4 + studioIndex) * amount,
         reason: 'Delivery',
       });
-      await adjustStock(await onShift(3, 7, '07:20'), id, use);
+      await adjustStock(await onShift(3, 7, '07:20'), id, { ...use, delta: -2 * amount });
       await adjustStock(await onShift(1, 1, '17:55'), id, { ...use, delta: -2 * amount });
     }
   }
