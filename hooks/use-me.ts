@@ -27,7 +27,7 @@ export function useCan(access: Access, locationId?: string): boolean {
   return can(useMe(), access, locationId ?? current?.id);
 }
 
-export function useLocationNames(ids: string[]): string {
+export function useLocationNames(ids: (string | null)[]): string {
   return useMe()
     .locations.filter(({ id }) => ids.includes(id))
     .map(({ name }) => name)

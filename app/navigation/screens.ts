@@ -13,6 +13,7 @@ import { moreScreens } from '@/app/more/screens';
 import { notificationsScreens } from '@/app/notifications/screens';
 import { sourcesScreens } from '@/app/sources/screens';
 import { scheduleScreens } from '@/app/schedule/screens';
+import { tasksScreens } from '@/app/tasks/screens';
 import type { NamedScreen } from '@/hooks/use-screens';
 import type { ScreenName } from '@/src/navigation';
 
@@ -33,6 +34,7 @@ const features = [
   notificationsScreens,
   scheduleScreens,
   sourcesScreens,
+  tasksScreens,
 ];
 
 /** Every screen, with the tabs first and in their order. */

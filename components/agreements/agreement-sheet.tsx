@@ -6,27 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { AttachSheet } from '@/components/files/attach-sheet';
 import { LocationsField } from '@/components/locations/locations-field';
 import { Field, PickerButton } from '@/components/ui/fields/field';
-import { MomentField } from '@/components/ui/fields/moment-field';
+import { OptionalDayField } from '@/components/ui/fields/optional-day-field';
 import { TextField } from '@/components/ui/fields/text-field';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { useMe } from '@/hooks/use-me';
-import { useSchemaForm, type FieldBinding } from '@/hooks/use-schema-form';
+import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useSheet } from '@/hooks/use-sheet';
 import { useWrite } from '@/hooks/use-write';
-
-function OptionalDay({
-  onChange,
-  ...field
-}: { label: string; hint?: string } & FieldBinding<string | null | undefined>): ReactElement {
-  return (
-    <MomentField
-      mode="date"
-      {...field}
-      onChange={(day) => onChange(day || null)}
-      onClear={Boolean(field.value) && (() => onChange(null))}
-    />
-  );
-}
 
 export function AgreementSheet({
   agreement,
@@ -67,8 +53,8 @@ export function AgreementSheet({
         hint={t('agreements.locations_hint')}
         {...form.field('locationIds')}
       />
-      <OptionalDay label={t('agreements.signed_on')} {...form.field('signedOn')} />
-      <OptionalDay
+      <OptionalDayField label={t('agreements.signed_on')} {...form.field('signedOn')} />
+      <OptionalDayField
         label={t('agreements.renews_on')}
         hint={t('agreements.renews_hint')}
         {...form.field('renewsOn')}

@@ -8,6 +8,10 @@ import type { Format } from '@/src/utils/format';
 export function describeChanges({ diff, names, subject }: AuditLog, t: TFunction, format: Format): string[] {
   const labels: Record<string, string | undefined> = t('audit.fields', { returnObjects: true });
   const words: Record<string, string | undefined> = {
+    ...t('studio_requests.states', { returnObjects: true }),
+    ...t('tasks.states', { returnObjects: true }),
+    ...t('tasks.routines.frequencies', { returnObjects: true }),
+    ...t('tasks.routines.takers', { returnObjects: true }),
     ...t('audit.values', { returnObjects: true }),
     ...t('common.roles', { returnObjects: true }),
     ...t('goals.metrics', { returnObjects: true }),

@@ -33,10 +33,12 @@ export function AttachmentRow({
   attachment,
   mayDelete,
   mayRename,
+  onDeleted,
 }: {
   attachment: Attachment;
   mayDelete?: boolean;
   mayRename?: boolean;
+  onDeleted?: () => void;
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -83,7 +85,7 @@ export function AttachmentRow({
           title={t('files.delete_title')}
           message={t('files.delete_message', { name })}
           confirmLabel={t('common.delete')}
-          onConfirm={() => remove.run({ id })}
+          onConfirm={() => remove.run({ id }, onDeleted)}
           onClose={confirm.close}
         />
       )}

@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import type { IconName } from '@/src/navigation';
 import { color, corner, shadow, size, space, type Tone } from '@/src/theme';
+import type { ToastExtras } from '@/src/utils/toast';
+import { Button } from './button';
 import { Icon } from './icon';
 import { Inline, Stack } from './stack';
 import { Tappable } from './tappable';
@@ -16,20 +18,29 @@ function Message({
 }: {
   icon: IconName;
   tone: Tone;
-  toast: ToastConfigParams<unknown>;
+  toast: ToastConfigParams<ToastExtras>;
 }): ReactNode {
-  function handlePress(): void {
+  const { action } = toast.props;
+  const hideAnd = (then: () => void) => (): void => {
     toast.hide();
-    toast.onPress();
-  }
+    then();
+  };
   return (
     toast.isVisible && (
-      <Tappable role="alert" onPress={handlePress} style={styles.toast}>
+      <Tappable role="alert" onPress={hideAnd(toast.onPress)} style={styles.toast}>
         <Inline>
           <Icon name={icon} tone={tone} size={22} />
           <Stack grow>
             <Text variant="control">{toast.text1}</Text>
           </Stack>
+          {action && (
+            <Button
+              kind="quiet"
+              label={action.label}
+              onPress={hideAnd(action.onPress)}
+              style={styles.action}
+            />
+          )}
         </Inline>
       </Tappable>
     )
@@ -58,4 +69,5 @@ const styles = StyleSheet.create({
     backgroundColor: color.raised,
     boxShadow: shadow.lifted,
   },
+  action: { marginVertical: -space.snug },
 });

@@ -8,6 +8,7 @@ import { seedSchedule } from './schedule';
 import { seedPaperwork } from './paperwork';
 import { seedCompany, type SampleCompany } from './sample-company';
 import { seedSources } from './sources';
+import { seedTasks } from './tasks';
 
 // prettier-ignore
 const featureSeeds = [
@@ -18,6 +19,7 @@ const featureSeeds = [
   seedEducation,
   seedSupplies,
   seedSchedule,
+  seedTasks,
   seedChat,
 ];
 

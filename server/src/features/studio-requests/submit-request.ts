@@ -4,20 +4,12 @@ import type {
   RequestText,
   StudioRequest,
 } from '@bellwether/contract/studio-requests/schemas';
-import { findHolders } from '../../core/access/rights';
+import { findApprovers } from '../../core/access/rights';
 import { conflict, forbidden } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
 import { joinAttachments, removeAttachments } from '../files';
 import { tellOfRequest } from './notices';
 import { loadRequestFor, lockRequestFor } from './queries';
-
-/** The location's other reviewers or, where it has none, the admins. */
-async function findReviewers({ db, actor }: Work, locationId: string): Promise<string[]> {
-  const find = (admins: 'never' | 'always'): Promise<string[]> =>
-    findHolders(db, 'studio_requests.review', locationId, { admins });
-  const local = await find('never');
-  return local.some((id) => id !== actor.id) ? local : find('always');
-}
 
 export async function submitRequest(
   work: Work,
@@ -31,7 +23,8 @@ export async function submitRequest(
   await joinAttachments(work, attachmentIds, { ownerType: 'studio_request', ownerId: id });
   work.record('studio_request.created', { after: { id, ...draft } });
   const request = await loadRequestFor(work, id);
-  await tellOfRequest(work, await findReviewers(work, draft.locationId), request);
+  const reviewers = await findApprovers(work.db, 'studio_requests.review', draft.locationId, work.actor.id);
+  await tellOfRequest(work, reviewers, request);
   return request;
 }
 

@@ -3,9 +3,9 @@ import type { Parsed } from '@bellwether/contract/route';
 import type * as routes from '@bellwether/contract/tasks/routes';
 import type { ChecklistItem, Task } from '@bellwether/contract/tasks/schemas';
 import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import { locationsWith } from '../../core/access/rights';
+import { heldAtRow } from '../../core/access/rights';
 import { localDay } from '../../core/calendar';
-import { anyOf, matchesSearch, personIn } from '../../core/database/expressions';
+import { matchesSearch, personIn } from '../../core/database/expressions';
 import type { DB } from '../../core/database/generated-types';
 import { fetchPage } from '../../core/database/paging';
 import type { Reading, Scope } from '../../core/runtime';
@@ -74,7 +74,7 @@ export function selectVisibleTasks(reading: Reading): TaskQuery {
   const { actor } = reading;
   if (actor.isAdmin) return selectTasks(reading);
   return selectTasks(reading).where(sql<boolean>`(
-    location_id = ${anyOf(locationsWith(actor, 'tasks.work'))}
+    ${heldAtRow(actor, 'tasks.work')}
     or location_id is null and (board_id is not null or ${actor.id}::uuid in (created_by, assigned_by, assignee_id)))`);
 }
 

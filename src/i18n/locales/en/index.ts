@@ -18,3 +18,5 @@ export { default as profile } from './profile.json';
 export { default as shell } from './shell.json';
 export { default as supplies } from './supplies.json';
 export { default as sources } from './sources.json';
+export { default as studio_requests } from './studio-requests.json';
+export { default as tasks } from './tasks.json';

@@ -5,9 +5,9 @@ import type * as routes from '@bellwether/contract/tasks/routine-routes';
 import { MISSED_WITHIN_DAYS, nextOccurrence } from '@bellwether/contract/tasks/rules';
 import type { ChecklistItem, Occurrence, Routine } from '@bellwether/contract/tasks/schemas';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
-import { locationsWith } from '../../../core/access/rights';
+import { heldAtRow } from '../../../core/access/rights';
 import { localDay } from '../../../core/calendar';
-import { anyOf, personIn } from '../../../core/database/expressions';
+import { personIn } from '../../../core/database/expressions';
 import type { DB } from '../../../core/database/generated-types';
 import { fetchPage } from '../../../core/database/paging';
 import { notFound } from '../../../core/refusal';
@@ -56,11 +56,9 @@ export async function listRoutines(
   reading: Reading,
   { locationId, ...paging }: Parsed<typeof routes.listRoutines>,
 ): Promise<Page<Routine>> {
-  const { actor } = reading;
-  let query = selectRoutines(reading);
-  if (locationId) query = query.where('locationId', '=', locationId);
-  else if (!actor.isAdmin)
-    query = query.where('locationId', '=', anyOf(locationsWith(actor, 'boards.manage')));
+  const query = selectRoutines(reading)
+    .where(heldAtRow(reading.actor, 'boards.manage'))
+    .where((row) => row.and({ locationId }));
   const page = await fetchPage(query, paging, ['title', 'id']);
   return { ...page, items: page.items.map((row) => toRoutine(reading, row)) };
 }
