@@ -3,6 +3,7 @@ import {
   updateNotificationSettings,
 } from '@bellwether/contract/notifications/routes';
 import { NotificationCategory, type NotificationSettings } from '@bellwether/contract/notifications/schemas';
+import { can } from '@bellwether/contract/permissions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PermissionBanner } from '@/components/notifications/permission-banner';
@@ -21,19 +22,30 @@ interface Props {
   onChange: (changes: Partial<NotificationSettings>) => void;
 }
 
-function Switches({ settings: { mutedCategories, wantsMail, quietHours }, onChange }: Props): ReactElement {
+function Switches({
+  settings: { mutedCategories, wantsMail, wantsMondayMail, quietHours },
+  onChange,
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const { email } = useMe();
+  const me = useMe();
   return (
     <>
       <QuietHoursRow quietHours={quietHours} />
       <Card>
         <SwitchField
           label={t('notifications.mail')}
-          hint={t('notifications.mail_hint', { email })}
+          hint={t('notifications.mail_hint', { email: me.email })}
           value={wantsMail}
           onChange={(isOn) => onChange({ wantsMail: isOn })}
         />
+        {can(me, 'reports.view') && (
+          <SwitchField
+            label={t('notifications.monday_mail')}
+            hint={t('notifications.monday_mail_hint')}
+            value={wantsMondayMail}
+            onChange={(isOn) => onChange({ wantsMondayMail: isOn })}
+          />
+        )}
       </Card>
       <Section title={t('notifications.alert_me')}>
         <Card>

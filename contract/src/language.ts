@@ -13,6 +13,8 @@ interface Sections {
   /** By kind of record, then by what was done. Each completes a sentence that starts with who did it. */
   audit?: Record<string, Record<string, string>>;
   notifications?: Record<string, Record<string, string>>;
+  /** What needs attention, by how many. */
+  concerns?: Record<string, string>;
   mail?: Record<string, Record<string, string>>;
   /** Column headings and values of exported files. */
   exports?: Record<string, Record<string, string>>;

@@ -2,6 +2,8 @@ import { profileWording } from './profile/wording';
 import { auditWording } from './audit/wording';
 import { agreementsWording } from './agreements/wording';
 import { accessRequestsWording } from './access-requests/wording';
+import { attentionWording } from './attention/wording';
+import { todayWording } from './today/wording';
 import { authWording } from './auth/wording';
 import { chatWording } from './chat/wording';
 import { dashboardWording } from './dashboard/wording';
@@ -35,6 +37,8 @@ export const wordings = [
   notificationsWording,
   peopleWording,
   recoveriesWording,
+  attentionWording,
+  todayWording,
   sourcesWording,
   scheduleWording,
   studioRequestsWording,

@@ -50,6 +50,8 @@ export const NotificationSettings = z.object({
   /** These reach the inbox, but bring neither push nor mail. */
   mutedCategories: z.array(NotificationCategory).max(NotificationCategory.options.length),
   wantsMail: z.boolean(),
+  /** Last week's figures and what needs attention, for those who may see reports. */
+  wantsMondayMail: z.boolean(),
   quietHours: QuietHours.nullable(),
 });
 export type NotificationSettings = z.infer<typeof NotificationSettings>;

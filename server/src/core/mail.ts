@@ -8,9 +8,11 @@ import { word } from './wording';
 /** Selects the language to write to a row of `users` in. */
 export const mailLanguage = sql<Language>`coalesce(users.language, users.device_language)`.as('language');
 
-/** The address of a screen, from its path in the app's linking config. */
-export function appLink({ publicUrl }: Config, path: string): string {
-  return `${publicUrl}/app${path}`;
+/** The address of a screen, from its path in the app's linking config, and the location to open it at. */
+export function appLink({ publicUrl }: Config, path: string, locationId?: string): string {
+  const link = new URL(`${publicUrl}/app${path}`);
+  if (locationId) link.searchParams.set('at', locationId);
+  return link.href;
 }
 
 export function composeMail(

@@ -1,6 +1,7 @@
 import type { Feature } from '../core/runtime';
 import { accessRequests } from './access-requests';
 import { agreements } from './agreements';
+import { attention } from './attention';
 import { audit } from './audit';
 import { profile } from './profile';
 import { auth } from './auth';
@@ -20,11 +21,13 @@ import { supplies } from './supplies';
 import { studioRequests } from './studio-requests';
 import { system } from './system';
 import { tasks } from './tasks';
+import { today } from './today';
 
 // prettier-ignore
 export const features: Feature[] = [
   accessRequests,
   agreements,
+  attention,
   audit,
   profile,
   auth,
@@ -44,4 +47,5 @@ export const features: Feature[] = [
   studioRequests,
   system,
   tasks,
+  today,
 ];

@@ -1,6 +1,8 @@
 import type { Feature } from '../../core/runtime';
 import { endpoints } from './routes';
 
+export { countWaitingAccess } from './queries';
+
 export const accessRequests: Feature = {
   endpoints,
   erase: ({ db }, userId) => db.deleteFrom('accessRequests').where('userId', '=', userId).execute(),

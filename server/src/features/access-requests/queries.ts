@@ -49,3 +49,17 @@ export async function listLocationNames({ db }: Scope): Promise<Page<{ id: strin
     nextCursor: null,
   };
 }
+
+/** A row for each of these locations that has requests waiting. */
+export function countWaitingAccess(
+  { db }: Scope,
+  locationIds: string[],
+): Promise<{ locationId: string; count: number; oldestAt: string }[]> {
+  return db
+    .selectFrom('accessRequests')
+    .select(({ fn }) => ['locationId', fn.countAll<number>().as('count'), fn.min('createdAt').as('oldestAt')])
+    .where('locationId', '=', anyOf(locationIds))
+    .where('state', '=', sql.lit('pending'))
+    .groupBy('locationId')
+    .execute();
+}

@@ -5,6 +5,8 @@ import { serve, serveWrite } from '../../core/serve';
 import { listAgreements, loadAgreement } from './queries';
 import { createAgreement, deleteAgreement, updateAgreement } from './save-agreement';
 
+export { countRenewalsDue } from './queries';
+
 export const agreements: Feature = {
   endpoints: [
     serve(routes.listAgreements, listAgreements),

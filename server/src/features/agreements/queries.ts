@@ -49,3 +49,15 @@ export async function loadAgreement(scope: Scope, id: string): Promise<Agreement
   if (!agreement) throw notFound();
   return agreement;
 }
+
+/** How many agreements that cover any of these locations are due for renewal. */
+export async function countRenewalsDue(scope: Scope, locationIds: string[]): Promise<number> {
+  // The day only narrows the search, with room for any zone.
+  const near = await scope.db
+    .selectFrom('agreements')
+    .selectAll()
+    .where('renewsOn', '<=', shiftDay(localDay(scope.now, 'UTC'), RENEWAL_NOTICE_DAYS + 1))
+    .where(sql<boolean>`(location_ids = '{}' or location_ids && ${locationIds})`)
+    .execute();
+  return (await withFiles(scope, near)).filter(({ isRenewalDue }) => isRenewalDue).length;
+}

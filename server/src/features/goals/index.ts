@@ -2,6 +2,7 @@ import type { Feature } from '../../core/runtime';
 import { endpoints } from './routes';
 import { keepShortfalls } from './shortfalls';
 
+export { countGoalsBehind } from './count-behind';
 export { loadGoals } from './queries';
 export { forgetShortfalls } from './shortfalls';
 

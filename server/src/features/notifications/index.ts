@@ -7,6 +7,7 @@ import { endpoints } from './routes';
 
 export { markSeen, rewordThreadNotices, withdrawThreadNotice } from './inbox';
 export { notify } from './notify';
+export { loadRecipients } from './settings';
 
 export const notifications: Feature = {
   endpoints,

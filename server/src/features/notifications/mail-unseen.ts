@@ -16,12 +16,6 @@ import { loadRecipients } from './settings';
 const RETRY_AFTER_MS = 5 * MINUTE_MS;
 const GIVE_UP_AFTER_MS = DAY_MS;
 
-function linkTo(config: Config, { path, locationId }: PushPayload): string {
-  const link = new URL(appLink(config, path));
-  if (locationId) link.searchParams.set('at', locationId);
-  return link.href;
-}
-
 function composeDigest(
   config: Config,
   reader: { email: string; language: Language },
@@ -31,7 +25,7 @@ function composeDigest(
     ...['title', 'body'].map((part) =>
       word(reader.language, `notifications.${payload.type}.${part}`, payload.values),
     ),
-    linkTo(config, payload),
+    appLink(config, payload.path, payload.locationId),
   ]);
   return composeMail(reader, 'unseen', {
     title: entries[0]?.[0] ?? '',

@@ -5,7 +5,13 @@ import type { Scope, Work } from '../../core/runtime';
 import type { Recipient } from './rules';
 
 // With no quiet hours, being a manager changes nothing.
-const DEFAULTS: Recipient = { mutedCategories: [], wantsMail: true, quietHours: null, isManager: false };
+const DEFAULTS: Recipient = {
+  mutedCategories: [],
+  wantsMail: true,
+  wantsMondayMail: true,
+  quietHours: null,
+  isManager: false,
+};
 
 /** Resolves to a lookup of these people's settings. */
 export async function loadRecipients(
@@ -34,14 +40,13 @@ export async function loadSettings(scope: Scope, userId: string): Promise<Notifi
 
 export async function saveSettings(
   work: Work,
-  { mutedCategories, wantsMail, quietHours }: Partial<NotificationSettings>,
+  { quietHours, ...toggles }: Partial<NotificationSettings>,
 ): Promise<NotificationSettings> {
   const { id } = work.actor;
   const before = await loadSettings(work, id);
   const row = {
     userId: id,
-    mutedCategories,
-    wantsMail,
+    ...toggles,
     quietHours: quietHours && JSON.stringify(quietHours),
   };
   await work.db

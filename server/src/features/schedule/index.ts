@@ -4,6 +4,7 @@ import { releasePerson } from './release-shifts';
 import { endpoints } from './routes';
 import { watchCoverage } from './watch-coverage';
 
+export { countClaimedCoverage, countOpenShifts, countWaitingTimeOff } from './count-by-location';
 export { loadDayShifts } from './queries';
 
 export const schedule: Feature = {
