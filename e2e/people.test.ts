@@ -13,7 +13,7 @@ test('acceptance check 1: a new admin creates Harbor Yoga and invites a manager,
   const server = await startTestServer({
     ports: { mailer: smtpMailer(inbox.url, 'bellwether@example.com') },
   });
-  await server.jobs.start();
+  server.jobs.start();
   const admin = await open(server, await server.addPerson('admin'));
   await admin.screen.row('Add a location').click();
   await admin.sheet.field('Name').fill('Harbor Yoga');

@@ -118,7 +118,7 @@ test('an admin sets up a paged pull, and the scheduled job changes an open dashb
     response.writeHead(headers['api-key'] !== 'sesame' ? 401 : page ? 200 : 500).end(page);
   });
   const { server, admin, manager } = await startCompany({ settings: { SOURCE_ALLOWED_HOSTS: system.host } });
-  await server.jobs.start();
+  server.jobs.start();
   try {
     const { screen, sheet, switchLocation } = await open(server, admin, '/more');
     await switchLocation('Harbor Yoga');

@@ -44,7 +44,7 @@ export function useDownload(): Download {
   };
 }
 
-export interface UploadProgress {
+interface UploadProgress {
   fileName: string;
   share: number;
 }

@@ -52,6 +52,7 @@ test('the socket raises a system notification, whose tap opens the thread, until
   expect(await screen.findByText(SAMPLE_THREAD.lastMessage.body)).toBeVisible();
 
   await tap('More', 'tab');
+  await tap(/Profile/);
   await tap('Sign out');
   await act(async () => realtime.receive('push:new', payload));
   expect(system.scheduleNotificationAsync).toHaveBeenCalledTimes(1);

@@ -14,6 +14,7 @@ import { notificationsScreens } from '@/app/notifications/screens';
 import { sourcesScreens } from '@/app/sources/screens';
 import { scheduleScreens } from '@/app/schedule/screens';
 import { tasksScreens } from '@/app/tasks/screens';
+import { systemScreens } from '@/app/system/screens';
 import type { NamedScreen } from '@/hooks/use-screens';
 import type { ScreenName } from '@/src/navigation';
 
@@ -35,6 +36,7 @@ const features = [
   scheduleScreens,
   sourcesScreens,
   tasksScreens,
+  systemScreens,
 ];
 
 /** Every screen, with the tabs first and in their order. */

@@ -10,6 +10,7 @@ import { RefreshIndicator } from '@/components/ui/refresh';
 import { Inline } from '@/components/ui/stack';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { color, space } from '@/src/theme';
+import { ReleaseBanner } from './release-banner';
 
 export function Header({ onBack }: { onBack?: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -28,6 +29,7 @@ export function Header({ onBack }: { onBack?: () => void }): ReactElement {
       </View>
       {isOffline && <Banner isFlush tone="warning" icon="cloud-offline" message={t('shell.offline')} />}
       <RefusedLogsBanner />
+      <ReleaseBanner />
     </View>
   );
 }

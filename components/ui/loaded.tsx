@@ -14,7 +14,7 @@ interface Props<Data> {
   isInset?: boolean;
 }
 
-export function Skeleton({ isInset }: { isInset?: boolean }): ReactElement {
+function Skeleton({ isInset }: { isInset?: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
     <Stack role="progressbar" aria-label={t('common.loading')} gap="snug" style={isInset && styles.inset}>

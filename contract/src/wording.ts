@@ -20,6 +20,7 @@ import { sourcesWording } from './sources/wording';
 import { scheduleWording } from './schedule/wording';
 import { studioRequestsWording } from './studio-requests/wording';
 import { tasksWording } from './tasks/wording';
+import { systemWording } from './system/wording';
 import { commonWording } from './common-wording';
 
 // prettier-ignore
@@ -47,6 +48,7 @@ export const wordings = [
   agreementsWording,
   auditWording,
   profileWording,
+  systemWording,
 ] as const;
 
 type English = (typeof wordings)[number]['en'];

@@ -64,7 +64,7 @@ export async function startDevServer({ host, port, appUrl, data }: DevOptions): 
     console.log('Adding sample data…');
     await (data === 'empty' ? addPerson(work, { ...LOGINS.admin, locationIds: [] }) : seed(work));
   });
-  await server.jobs.start();
+  server.jobs.start();
   await server.listen();
   return server;
 }

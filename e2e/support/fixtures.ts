@@ -25,14 +25,14 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   async company({ browserName: _browser }, provide) {
     const company = await startCompany();
-    await company.server.jobs.start();
+    company.server.jobs.start();
     await provide(company);
     await company.server.close();
   },
 
   async emptyServer({ browserName: _browser }, provide) {
     const server = await startTestServer();
-    await server.jobs.start();
+    server.jobs.start();
     await provide(server);
     await server.close();
   },

@@ -1,10 +1,12 @@
 import type { FastifyInstance, LogLevel } from 'fastify';
 import type { Config } from './config';
 import { openDatabase } from './core/database/open-database';
+import { startHeartbeat, type Heartbeat } from './core/heartbeat';
 import { createHttpServer } from './core/http/create-http-server';
 import { mountEndpoints } from './core/http/mount-endpoints';
 import { serveWebApp } from './core/http/serve-web-app';
 import { createJobRunner, type JobRunner } from './core/job-runner';
+import { watchedMailer } from './core/mail';
 import { acceptSockets } from './core/realtime/accept-sockets';
 import { createLive } from './core/realtime/live';
 import { createSocketServer } from './core/realtime/socket-server';
@@ -33,14 +35,17 @@ export interface Server {
 export async function buildServer({ config, ports, logLevel }: ServerOptions): Promise<Server> {
   const http = await createHttpServer(config, logLevel);
   const { log } = http;
-  const database = await openDatabase(config.databaseUrl, (err) =>
-    log.warn({ err }, 'database connection lost'),
-  );
+  let heartbeat: Heartbeat | undefined;
+  const database = await openDatabase(config.databaseUrl, (err) => {
+    log.warn({ err }, 'database connection lost');
+    heartbeat?.noteLostConnection();
+  });
   const { db, backgroundPool } = database;
   const io = createSocketServer(http, backgroundPool, config);
   const live = createLive(io, db, log);
   const accessTokens = await createAccessTokens(config.appSecret);
-  const runtime: Runtime = { config, ports, db, live, log, accessTokens, features };
+  const mailer = watchedMailer(ports, db);
+  const runtime: Runtime = { config, ports: { ...ports, mailer }, db, live, log, accessTokens, features };
   const jobs = createJobRunner(runtime, backgroundPool);
 
   mountEndpoints(http, runtime);
@@ -52,11 +57,15 @@ export async function buildServer({ config, ports, logLevel }: ServerOptions): P
     http,
     runtime,
     jobs,
-    listen: () => http.listen({ host: config.host, port: config.port }),
+    listen() {
+      heartbeat = startHeartbeat(runtime, jobs);
+      return http.listen({ host: config.host, port: config.port });
+    },
     async close() {
       // A kept-alive connection that is busy just now would otherwise hold the server open for a minute more.
       const idleSweep = setInterval(() => http.server.closeIdleConnections(), 100);
       await Promise.all([http.close(), jobs.stop()]).finally(() => clearInterval(idleSweep));
+      await heartbeat?.stop();
       await io.of('/').adapter.close();
       await database.close();
     },

@@ -14,13 +14,13 @@ export interface Config {
   sourceAllowedHosts: string[];
 }
 
-export function isLoopback(url: URL): boolean {
-  return /^(localhost|127(\.\d+){3}|\[::1\])$/.test(url.hostname);
+export function isLoopback(host: string): boolean {
+  return /^(localhost|127(\.\d+){3}|\[?::1\]?)$/.test(host);
 }
 
 function isEncryptedOrLocal(address: string): boolean {
   const url = new URL(address);
-  return url.protocol === 'https:' || isLoopback(url);
+  return url.protocol === 'https:' || isLoopback(url.hostname);
 }
 
 const Settings = z.object({
@@ -43,9 +43,11 @@ const Settings = z.object({
   FILES_DIR: z.string('must be the directory where uploads are kept').min(1),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
-  TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
+  // Untrusted, a proxy on this machine would make everyone look like one caller to the throttles.
+  TRUST_PROXY: z.union([z.stringbool(), z.string()]).default('loopback'),
   SOURCE_ALLOWED_HOSTS: z.string().default(''),
-});
+}).refine(({ HOST, PUBLIC_URL }) => isLoopback(HOST) || /^https:/i.test(PUBLIC_URL), {
+ path: ['PUBLIC_URL'], error: 'must use HTTPS when HOST opens the server to other machines' });
 
 /** Something that the person starting the program must put right; its message is all they need. */
 export class SetupError extends Error {}

@@ -22,7 +22,7 @@ await runProgram(async () => {
       studioFeed: httpsStudioFeed(config.sourceAllowedHosts),
     },
   });
-  await server.jobs.start();
+  server.jobs.start();
   await server.listen();
   for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => void server.close());
 });

@@ -1,18 +1,11 @@
-import { can } from '@bellwether/contract/permissions';
 import { describe, expect } from 'vitest';
-import { loadRights } from '../src/core/access/rights';
 import { features } from '../src/features';
+import { eventCases, nameOf, routeCases } from './support/all-cases';
 import type { Company } from './support/company';
 import { test } from './support/fixtures';
-import type { EventCase, RouteCase } from './support/route-case';
+import { findAdmitted, ONE_OF_EACH } from './support/route-case';
 
-const allCases = Object.values(
-  import.meta.glob<(RouteCase | EventCase)[]>('./route-cases/*.ts', { eager: true, import: 'default' }),
-).flat();
-const cases = allCases.filter((each) => 'route' in each);
-const eventCases = allCases.filter((each) => 'event' in each);
 const routes = features.flatMap((feature) => feature.endpoints.map(({ route }) => route));
-const nameOf = ({ method, url }: RouteCase['route']) => `${method} ${url}`;
 
 async function countAuditEntries({ server }: Company) {
   return (await server.db.selectFrom('auditLog').select('id').execute()).length;
@@ -20,7 +13,7 @@ async function countAuditEntries({ server }: Company) {
 
 test('every route that needs sign-in has a case', () => {
   const guarded = routes.filter((route) => route.config.access !== 'public');
-  expect(guarded.filter((route) => !cases.some((each) => each.route === route)).map(nameOf)).toEqual([]);
+  expect(guarded.filter((route) => !routeCases.some((each) => each.route === route)).map(nameOf)).toEqual([]);
 });
 
 test('every route is described at /openapi.json', async ({ company }) => {
@@ -32,19 +25,17 @@ test('every route is described at /openapi.json', async ({ company }) => {
 });
 
 describe('a request that succeeds for an allowed person is refused to everyone else', () => {
-  for (const { route, input: prepare, by, isCallersOwn, unaudited } of cases) {
+  for (const { route, input: prepare, by, isCallersOwn, unaudited } of routeCases) {
     test(nameOf(route), async ({ company }) => {
       const { server } = company;
       const input = await prepare(company);
       const statusFor = async (client: typeof server.anonymous) =>
         (await client.request(route, input)).status;
-      const admitted: NonNullable<RouteCase['by']>[] = [];
+      const admitted = await findAdmitted(company, route);
 
       expect(await statusFor(server.anonymous), 'signed out').toBe(401);
-      for (const name of ['desk', 'manager', 'admin', 'newcomer'] as const) {
-        if (can(await loadRights(server.db, company[name].id), route.config.access)) admitted.push(name);
-        else expect(await statusFor(company[name]), name).toBe(403);
-      }
+      for (const name of ONE_OF_EACH.filter((each) => !admitted.includes(each)))
+        expect(await statusFor(company[name]), name).toBe(403);
       if (!isCallersOwn) {
         expect(await statusFor(company.outsider), 'another location').toBeOneOf([403, 404]);
         if (by !== 'newcomer')

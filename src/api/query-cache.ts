@@ -2,11 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import { APP_VERSION } from '@/src/app-version';
 import { currentSession } from '@/src/store/session';
 import { hasStatus, isRefusal } from './api-error';
 
-/** Raise it when a release changes the shape of an answer. */
-const CACHE_VERSION = 1;
 const CACHE_KEY = 'cache';
 const KEEP_MS = 7 * 24 * 60 * 60 * 1000;
 // Android holds 2 MB an entry and 6 MB in all, and the outbox must always have room.
@@ -62,7 +61,8 @@ export function persistenceFor(userId: string): PersistQueryClientProviderProps[
     },
   } satisfies Partial<typeof AsyncStorage>;
   return {
-    buster: `${CACHE_VERSION} ${userId}`,
+    // Another release may expect answers of another shape.
+    buster: `${APP_VERSION} ${userId}`,
     maxAge: KEEP_MS,
     persister: createAsyncStoragePersister({ storage, key: CACHE_KEY, serialize: serializeNewest }),
     dehydrateOptions: {

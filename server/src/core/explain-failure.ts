@@ -6,7 +6,7 @@ import { isErrorCode } from './wording';
 // Connection trouble, deadlock, exhausted resources, and shutdown: trying again later can work.
 const PASSING_SQL_STATES = /^(08|40|53|57)/;
 const LOST_CONNECTION =
-  /ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|connect ENOENT|Connection terminated|timeout exceeded|not queryable/;
+  /ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN|connect ENOENT|Connection terminated|timeout exceeded|not queryable/;
 
 function explainDatabaseError({ code = '', constraint }: pg.DatabaseError): Refusal | undefined {
   // A constraint that is named after an error code speaks for itself.
@@ -22,6 +22,7 @@ function explain(error: unknown): Refusal | undefined {
   if (error instanceof pg.DatabaseError) return explainDatabaseError(error);
   if (!(error instanceof Error)) return undefined;
   const { statusCode = 500, code } = error as { statusCode?: number; code?: string };
+  if (code === 'ENOSPC' || code === 'EDQUOT') return new Refusal(507, { code: 'disk_full' });
   if (statusCode === 413) return new Refusal(413, { code: 'too_large' });
   if (statusCode === 404) return notFound();
   if (statusCode < 500) return invalid('malformed');

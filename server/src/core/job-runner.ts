@@ -1,14 +1,21 @@
-import { Logger, parseCronItems, run, runOnce, type Runner, type RunnerOptions } from 'graphile-worker';
+import { Logger, parseCronItems, run, runOnce, type RunnerOptions, type WorkerEvents } from 'graphile-worker';
+import { EventEmitter } from 'node:events';
 import type pg from 'pg';
+import { repeat } from './repeat';
 import type { Runtime } from './runtime';
 import { openScope } from './scope';
 
+const RESTART_MS = 1000;
+
 export interface JobRunner {
   /** Works the queue and the schedule until stopped. */
-  start: () => Promise<void>;
+  start: () => void;
+  /** Resolves once the jobs under way have finished. */
   stop: () => Promise<void>;
   /** Runs what is waiting now, and returns. */
   drain: () => Promise<void>;
+  /** The name under which this server locks the jobs that it runs. */
+  workerId: () => string | null;
 }
 
 export function createJobRunner(runtime: Runtime, pgPool: pg.Pool): JobRunner {
@@ -24,16 +31,33 @@ export function createJobRunner(runtime: Runtime, pgPool: pg.Pool): JobRunner {
     }),
   };
   // The next tick does the same work, so a scheduled job is not retried, and never piles up.
-  const schedule = jobs.flatMap(({ name, cron }) =>
-    cron ? [{ task: name, match: cron, options: { maxAttempts: 1, jobKey: name } }] : [],
+  const parsedCronItems = parseCronItems(
+    jobs.flatMap(({ name, cron }) =>
+      cron ? [{ task: name, match: cron, options: { maxAttempts: 1, jobKey: name } }] : [],
+    ),
   );
-  let runner: Runner | undefined;
+  let workerId: string | null = null;
+  let stopRestarting: (() => Promise<void>) | undefined;
+  let askToStop: (reason: 'asked') => void;
+  const askedToStop = new Promise<'asked'>((resolve) => (askToStop = resolve));
+
+  /** Also resolves when the queue gives up by itself, as it does if a connection is lost just as a job ends. */
+  async function workUntilStopped(): Promise<void> {
+    const events: WorkerEvents = new EventEmitter();
+    events.on('pool:create', ({ workerPool }) => (workerId = workerPool.id));
+    const runner = await run({ ...options, events, parsedCronItems, concurrency: 4 });
+    if ((await Promise.race([runner.promise, askedToStop])) === 'asked') await runner.stop();
+  }
 
   return {
-    async start() {
-      runner = await run({ ...options, concurrency: 4, parsedCronItems: parseCronItems(schedule) });
+    start() {
+      stopRestarting = repeat(RESTART_MS, workUntilStopped, (err) => runtime.log.warn({ err }, 'the job queue stopped'));
     },
-    stop: async () => runner?.stop(),
+    async stop() {
+      askToStop('asked');
+      await stopRestarting?.();
+    },
     drain: () => runOnce(options),
+    workerId: () => workerId,
   };
 }

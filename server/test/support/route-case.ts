@@ -1,6 +1,8 @@
+import { can } from '@bellwether/contract/permissions';
 import type { Input, Route } from '@bellwether/contract/route';
 import type { ClientEvent } from '@bellwether/contract/socket-events';
 import type * as z from 'zod';
+import { loadRights } from '../../src/core/access/rights';
 import type { Company } from './company';
 
 export interface RouteCase<R extends Route = Route> {
@@ -21,6 +23,16 @@ export function routeCase<R extends Route>(
   options?: Omit<RouteCase, 'route' | 'input'>,
 ): RouteCase {
   return { route, input, ...options };
+}
+
+export const ONE_OF_EACH = ['desk', 'manager', 'admin', 'newcomer'] as const;
+
+/** Those whom the route's access lets in, the lowest role first. */
+export async function findAdmitted(company: Company, route: Route) {
+  const admitted: (typeof ONE_OF_EACH)[number][] = [];
+  for (const name of ONE_OF_EACH)
+    if (can(await loadRights(company.server.db, company[name].id), route.config.access)) admitted.push(name);
+  return admitted;
 }
 
 /** The same for a socket event, which the front desk sends. */

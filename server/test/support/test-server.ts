@@ -23,6 +23,7 @@ interface Options {
   /** Where the clock starts; it runs on from there. By default a Thursday, 10:00 in New York. */
   now?: string;
   ports?: Partial<Ports>;
+  /** With a `DATABASE_URL` or `FILES_DIR`, it shares another server's. */
   settings?: Record<string, string>;
 }
 
@@ -42,7 +43,7 @@ export async function startTestServer({ now = '2027-01-21T15:00:00Z', ports, set
     advance: (milliseconds: number) => void (offset += milliseconds),
   };
   const config = readConfig({
-    DATABASE_URL: await createDatabase(databaseName, template),
+    DATABASE_URL: settings?.DATABASE_URL ?? (await createDatabase(databaseName, template)),
     PUBLIC_URL: 'http://127.0.0.1',
     APP_SECRET: 'a-secret-that-only-the-tests-ever-use',
     SMTP_URL: 'smtp://127.0.0.1',

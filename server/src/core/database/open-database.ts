@@ -1,7 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
-import { userInfo } from 'node:os';
 import pg from 'pg';
 import { SetupError } from '../../config';
+import { connectTo } from './connections';
 import type { DB } from './generated-types';
 import { migrate } from './migrate';
 import { withPreparedStatements } from './prepared-statements';
@@ -15,9 +15,6 @@ export interface Database {
   close: () => Promise<void>;
 }
 
-// `pg` takes its default role from $USER, which containers often leave unset.
-pg.defaults.user ??= userInfo().username;
-
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 const TEXT_ARRAY: number = 1009;
 const DATE_ARRAY: number = 1182;
@@ -29,25 +26,15 @@ rowTypes.setTypeParser(INT8, Number);
 rowTypes.setTypeParser(NUMERIC, Number);
 rowTypes.setTypeParser(TIMESTAMPTZ, (value) => new Date(value).toISOString());
 
-function createPool(options: pg.PoolConfig, onConnectionError: (error: Error) => void): pg.Pool {
-  const pool = new pg.Pool({ connectionTimeoutMillis: 5000, maxLifetimeSeconds: 600, ...options });
-  // Without both handlers, a dropped connection ends the process.
-  pool.on('error', onConnectionError);
-  pool.on('connect', (client) => client.on('error', onConnectionError));
-  return pool;
-}
-
 /** Connects, and brings the schema up to date. */
 export async function openDatabase(
   connectionString: string,
   onConnectionError: (error: Error) => void,
 ): Promise<Database> {
+  const { addPool, close } = connectTo(connectionString, onConnectionError);
   // Compiling a plan just in time costs more than any of our queries takes.
-  const pool = createPool(
-    { connectionString, max: 10, types: rowTypes, options: '-c jit=off -c timezone=UTC' },
-    onConnectionError,
-  );
-  const backgroundPool = createPool({ connectionString, max: 5 }, onConnectionError);
+  const pool = addPool({ max: 10, types: rowTypes, options: '-c jit=off -c timezone=UTC' });
+  const backgroundPool = addPool({ max: 5 });
   const db = new Kysely<DB>({
     dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
@@ -60,11 +47,5 @@ export async function openDatabase(
   });
   await migrate(db, backgroundPool);
 
-  return {
-    db,
-    backgroundPool,
-    async close() {
-      await Promise.all([db.destroy(), backgroundPool.end()]);
-    },
-  };
+  return { db, backgroundPool, close };
 }

@@ -13,8 +13,12 @@ import {
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import type { Config } from '../../config';
+import { MINUTE_MS } from '../calendar';
 import { explainFailure } from '../explain-failure';
 import { notFound, parseOrRefuse } from '../refusal';
+import { logOptions } from './request-log';
+
+const SLOWEST_UPLOAD_MS = 30 * MINUTE_MS;
 
 function sendFailure(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = explainFailure(error, request.log);
@@ -25,15 +29,10 @@ export async function createHttpServer(config: Config, level: LogLevel): Promise
   const http = fastify({
     trustProxy: config.trustProxy,
     frameworkErrors: sendFailure,
-    logger: {
-      level,
-      serializers: {
-        // The route's pattern, since a real address can hold a code or a search for someone's name.
-        req: (request) => ({ method: request.method, url: request.routeOptions.url }),
-        // A database error's other fields can quote the row that it refused.
-        err: ({ name, message, stack = '', code }) => ({ type: name, message, stack, code }),
-      },
-    },
+    requestTimeout: SLOWEST_UPLOAD_MS,
+    // A closing server still answers what reaches it, and then hangs up.
+    return503OnClosing: false,
+    ...logOptions(level),
   });
 
   http.setValidatorCompiler<z.ZodType>(({ schema }) => (data) => ({

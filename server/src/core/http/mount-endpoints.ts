@@ -37,7 +37,7 @@ export function mountEndpoints(http: FastifyInstance, runtime: Runtime): void {
       },
       // Sign-in is checked before the body is even read.
       async onRequest(request, reply) {
-        reply.header('cache-control', 'no-store');
+        reply.header('cache-control', 'no-store').header('x-request-id', request.id);
         request.setDecorator('scope', await scopeFor(runtime, access, request));
       },
       handler: (request, reply) => handle(request.getDecorator<Scope>('scope'), request, reply),

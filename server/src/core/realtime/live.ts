@@ -16,6 +16,8 @@ export interface Live extends UserSockets {
   announce: (topic: Topic, audience: Audience) => void;
   /** Reads these people's sessions and rights again: sockets change rooms or close, and screens follow. */
   recheckAccess: (audience: Audience) => Promise<void>;
+  /** Drops this server's connections. Each app comes back, is checked afresh, and fetches what it missed. */
+  reconnectOwnSockets: () => void;
 }
 
 export function createLive(io: Server, db: Db, log: FastifyBaseLogger): Live {
@@ -57,6 +59,7 @@ export function createLive(io: Server, db: Db, log: FastifyBaseLogger): Live {
       const key = roomsOf(audience).join();
       gathered.set(key, { audience, topics: (gathered.get(key)?.topics ?? new Set<Topic>()).add(topic) });
     },
+    reconnectOwnSockets: () => io.sockets.sockets.forEach((socket) => socket.conn.close()),
     recheckAccess(audience) {
       io.serverSideEmit('access:recheck', roomsOf(audience));
       return recheckOwnSockets(roomsOf(audience));

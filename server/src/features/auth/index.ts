@@ -1,4 +1,5 @@
 import type { Feature } from '../../core/runtime';
+import { pruneCredentials } from './prune-credentials';
 import { mailResetLink } from './reset-password';
 import { endpoints } from './routes';
 import { endSessionsOf } from './sessions';
@@ -9,7 +10,7 @@ export { endSession, endSessionsOf, startSession } from './sessions';
 
 export const auth: Feature = {
   endpoints,
-  jobs: [mailResetLink],
+  jobs: [mailResetLink, pruneCredentials],
   erase: endSessionsOf,
   userColumns: { 'sessions.user_id': 'row deleted', 'reset_codes.user_id': 'row deleted' },
 };

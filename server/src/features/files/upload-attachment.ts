@@ -3,9 +3,8 @@ import type { FastifyRequest } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import { receiveUpload } from '../../core/http/receive-upload';
 import { invalid, parseOrRefuse } from '../../core/refusal';
-import type { Reading, Work } from '../../core/runtime';
+import type { Reading } from '../../core/runtime';
 import { transact } from '../../core/transact';
-import type { FileStore } from '../../ports/file-store';
 import { authorizeOwner, ownerRules } from './access';
 import { removeStoredFile } from './remove-attachments';
 import { requireSpace } from './storage';
@@ -26,6 +25,7 @@ async function chargedLocation(
 export async function uploadAttachment(reading: Reading, request: FastifyRequest): Promise<Attachment> {
   const { files } = reading.runtime.ports;
   const id = randomUUID();
+  let mayHaveCommitted = false;
   try {
     const { stored: sizeBytes, ...upload } = await receiveUpload(request, MAX_ATTACHMENT_BYTES, (content) =>
       files.write(id, content),
@@ -54,10 +54,12 @@ export async function uploadAttachment(reading: Reading, request: FastifyRequest
         .returningAll()
         .executeTakeFirstOrThrow();
       work.record('attachment.created', { after, audience: 'company' });
+      mayHaveCommitted = true;
       return after;
     });
   } catch (error) {
-    await removeStoredFile(files, id);
+    // When the answer to a commit is lost, the row may exist. If it doesn't, the nightly sweep takes the bytes.
+    if (!mayHaveCommitted) await removeStoredFile(files, id);
     throw error;
   }
 }

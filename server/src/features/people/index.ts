@@ -1,5 +1,6 @@
 import type { Feature } from '../../core/runtime';
 import { mailInvite } from './mail-invite';
+import { pruneInvites } from './prune-invites';
 import { endpoints } from './routes';
 
 export { requireMayGive } from './access';
@@ -10,7 +11,7 @@ export { issueAdminInvite } from './send-invite';
 
 export const people: Feature = {
   endpoints,
-  jobs: [mailInvite],
+  jobs: [mailInvite, pruneInvites],
   erase: ({ db }, userId) =>
     db
       .deleteFrom('invites')

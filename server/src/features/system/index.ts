@@ -1,14 +1,5 @@
-import { DONE } from '@bellwether/contract/primitives';
-import { getHealth } from '@bellwether/contract/system/routes';
-import { sql } from 'kysely';
 import type { Feature } from '../../core/runtime';
-import { serve } from '../../core/serve';
+import { pruneJobs } from './failing-jobs';
+import { endpoints } from './routes';
 
-export const system: Feature = {
-  endpoints: [
-    serve(getHealth, async ({ db }) => {
-      await sql`select`.execute(db);
-      return DONE;
-    }),
-  ],
-};
+export const system: Feature = { endpoints, jobs: [pruneJobs] };

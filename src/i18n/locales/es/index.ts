@@ -20,3 +20,4 @@ export { default as supplies } from './supplies.json';
 export { default as sources } from './sources.json';
 export { default as studio_requests } from './studio-requests.json';
 export { default as tasks } from './tasks.json';
+export { default as system } from './system.json';
