@@ -37,7 +37,10 @@ export default function SystemScreen(): ReactElement {
                     key={server.id}
                     icon="server"
                     title={t('system.server', { number: index + 1 })}
-                    detail={t('system.running', { version: server.version, when: format.instant(server.startedAt) })}
+                    detail={t('system.running', {
+                      version: server.version,
+                      when: format.instant(server.startedAt),
+                    })}
                   />
                 ))}
               </RowGroup>

@@ -23,7 +23,10 @@ export function ReleaseBanner(): ReactElement | null {
     meta: { isTransient: true },
   });
   // An upgrade restarts the server, so the socket's return is the moment to look.
-  useEffect(() => realtime.on('connected', () => void refetch({ cancelRefetch: false })), [realtime, refetch]);
+  useEffect(
+    () => realtime.on('connected', () => void refetch({ cancelRefetch: false })),
+    [realtime, refetch],
+  );
   if (!isOutdated) return null;
   return (
     <Banner

@@ -12,7 +12,9 @@ import { useFormat } from '@/hooks/use-format';
 function FailingJobRow({ name, count, lastError, retriesAt }: FailingJob): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const next = retriesAt ? t('system.retries', { when: format.instant(retriesAt) }) : t('system.no_more_tries');
+  const next = retriesAt
+    ? t('system.retries', { when: format.instant(retriesAt) })
+    : t('system.no_more_tries');
   return (
     <Row
       title={name}
@@ -37,7 +39,10 @@ function FailingJobRow({ name, count, lastError, retriesAt }: FailingJob): React
 export function JobsSection({ waiting, failing }: { waiting: number; failing: FailingJob[] }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Section title={t('system.jobs')} action={<Text variant="detail">{t('system.waiting', { waiting })}</Text>}>
+    <Section
+      title={t('system.jobs')}
+      action={<Text variant="detail">{t('system.waiting', { waiting })}</Text>}
+    >
       {failing.length === 0 ? (
         <Banner tone="good" icon="checkmark-circle" message={t('system.none_failing')} />
       ) : (

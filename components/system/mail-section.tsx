@@ -13,7 +13,8 @@ function LastMail({ triedAt, error }: MailStatus): ReactElement {
   const format = useFormat();
   if (!triedAt) return <Banner tone="muted" icon="mail-outline" message={t('system.mail_untried')} />;
   const when = format.instant(triedAt);
-  if (error === null) return <Banner tone="good" icon="checkmark-circle" message={t('system.mail_went', { when })} />;
+  if (error === null)
+    return <Banner tone="good" icon="checkmark-circle" message={t('system.mail_went', { when })} />;
   return <Banner tone="bad" icon="alert-circle" message={t('system.mail_failed', { when })} detail={error} />;
 }
 

@@ -11,7 +11,12 @@ const settings = {
 };
 
 test('six settings are enough', () => {
-  expect(readConfig(settings)).toMatchObject({ publicUrl: 'https://ops.example.com', host: '127.0.0.1', port: 3000, trustProxy: 'loopback' });
+  expect(readConfig(settings)).toMatchObject({
+    publicUrl: 'https://ops.example.com',
+    host: '127.0.0.1',
+    port: 3000,
+    trustProxy: 'loopback',
+  });
 });
 
 test('every missing setting is named', () => {

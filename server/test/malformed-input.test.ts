@@ -9,14 +9,17 @@ import { spoilInput } from './support/spoil-input';
 
 const INPUTS_EACH = 5000;
 
-const schemasOf = ({ schema }: Route) => [schema.params, schema.querystring, schema.body].filter((part) => part !== undefined);
+const schemasOf = ({ schema }: Route) =>
+  [schema.params, schema.querystring, schema.body].filter((part) => part !== undefined);
 const describeInput = (input: object) => inspect(input, { depth: 4, maxStringLength: 60 });
 
 function isWellFormed(route: Route, input: object) {
   const { query, body } = toRequest(route, input);
   const { params, querystring, body: bodySchema } = route.schema;
   const asText = Object.fromEntries(Object.entries(input).map(([name, value]) => [name, String(value)]));
-  return [params?.validate(asText), querystring?.validate(query), bodySchema?.validate(body)].every((fits) => fits !== false);
+  return [params?.validate(asText), querystring?.validate(query), bodySchema?.validate(body)].every(
+    (fits) => fits !== false,
+  );
 }
 
 describe('a route refuses malformed input with a 4xx, and never fails on awkward input', () => {
@@ -25,7 +28,9 @@ describe('a route refuses malformed input with a 4xx, and never fails on awkward
     test(nameOf(route), async ({ company }) => {
       const routeCase = routeCases.find((each) => each.route === route);
       const good = (await routeCase?.input(company)) ?? {};
-      const client = routeCase ? company[routeCase.by ?? (await findAdmitted(company, route))[0]] : company.server.anonymous;
+      const client = routeCase
+        ? company[routeCase.by ?? (await findAdmitted(company, route))[0]]
+        : company.server.anonymous;
       for (const input of spoilInput(schemasOf(route), good, INPUTS_EACH)) {
         const response = await client.request(route, input);
         await response.arrayBuffer();

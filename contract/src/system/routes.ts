@@ -14,14 +14,20 @@ export const getSystemStatus = {
   method: 'GET',
   url: '/system',
   config: { access: 'admin', topics: ['system'] },
-  schema: { summary: 'The version, the running servers, and failing jobs and mail', response: { 200: SystemStatus } },
+  schema: {
+    summary: 'The version, the running servers, and failing jobs and mail',
+    response: { 200: SystemStatus },
+  },
 } satisfies Route;
 
 export const sendTestMail = {
   method: 'POST',
   url: '/system/test-mail',
   config: { access: 'admin' },
-  schema: { summary: "Mail the caller now, or refuse with the mail server's answer", response: { 200: Done } },
+  schema: {
+    summary: "Mail the caller now, or refuse with the mail server's answer",
+    response: { 200: Done },
+  },
 } satisfies Route;
 
 export const retryJobs = {

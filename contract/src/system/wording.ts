@@ -13,7 +13,9 @@ export const systemWording = inBothLanguages(
   },
   {
     errors: { mail_failed: 'El servidor de correo no lo aceptó: {{reason}}' },
-    audit: { system: { mail_tested: 'envió un correo de prueba', jobs_retried: 'reintentó procesos fallidos' } },
+    audit: {
+      system: { mail_tested: 'envió un correo de prueba', jobs_retried: 'reintentó procesos fallidos' },
+    },
     mail: {
       test: {
         subject: 'Bellwether puede enviar correo',

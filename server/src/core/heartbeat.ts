@@ -64,7 +64,10 @@ export function startHeartbeat({ db, live, log }: Runtime, jobs: JobRunner): Hea
         .execute();
     }
 
-    const { disruptions } = await db.selectFrom('systemState').select('disruptions').executeTakeFirstOrThrow();
+    const { disruptions } = await db
+      .selectFrom('systemState')
+      .select('disruptions')
+      .executeTakeFirstOrThrow();
     if (disruptions !== (knownDisruptions ?? disruptions)) live.reconnectOwnSockets();
     knownDisruptions = disruptions;
   }
@@ -79,7 +82,8 @@ export function startHeartbeat({ db, live, log }: Runtime, jobs: JobRunner): Hea
     async stop() {
       await stopBeating();
       // A row that is left behind makes the others count the disruption instead.
-      if (!hasDisruptionToCount) await Promise.allSettled([db.deleteFrom('servers').where('id', '=', id).execute()]);
+      if (!hasDisruptionToCount)
+        await Promise.allSettled([db.deleteFrom('servers').where('id', '=', id).execute()]);
     },
   };
 }

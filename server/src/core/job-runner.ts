@@ -41,17 +41,24 @@ export function createJobRunner(runtime: Runtime, pgPool: pg.Pool): JobRunner {
   let askToStop: (reason: 'asked') => void;
   const askedToStop = new Promise<'asked'>((resolve) => (askToStop = resolve));
 
-  /** Also resolves when the queue gives up by itself, as it does if a connection is lost just as a job ends. */
+  /**
+   * Also resolves when the queue needs a fresh start after losing its connection: it gives up if that
+   * happens as a job ends, and never finds another job if it happens as it starts.
+   */
   async function workUntilStopped(): Promise<void> {
     const events: WorkerEvents = new EventEmitter();
     events.on('pool:create', ({ workerPool }) => (workerId = workerPool.id));
+    const failedToFetch = new Promise((resolve) => events.once('worker:getJob:error', resolve));
     const runner = await run({ ...options, events, parsedCronItems, concurrency: 4 });
-    if ((await Promise.race([runner.promise, askedToStop])) === 'asked') await runner.stop();
+    const isStillRunning = await Promise.race([runner.promise, failedToFetch, askedToStop]);
+    if (isStillRunning) await runner.stop();
   }
 
   return {
     start() {
-      stopRestarting = repeat(RESTART_MS, workUntilStopped, (err) => runtime.log.warn({ err }, 'the job queue stopped'));
+      stopRestarting = repeat(RESTART_MS, workUntilStopped, (err) =>
+        runtime.log.warn({ err }, 'the job queue stopped'),
+      );
     },
     async stop() {
       askToStop('asked');

@@ -33,7 +33,9 @@ export function composeMail(
 export function watchedMailer({ mailer, clock }: Ports, db: Db): Mailer {
   // A note that fails must not make a sent mail look unsent.
   const note = (mailError: string | null): Promise<unknown> =>
-    Promise.allSettled([db.updateTable('systemState').set({ mailError, mailTriedAt: clock.now() }).execute()]);
+    Promise.allSettled([
+      db.updateTable('systemState').set({ mailError, mailTriedAt: clock.now() }).execute(),
+    ]);
   return {
     async send(mail) {
       await mailer.send(mail).catch(async (error: Error) => {

@@ -23,7 +23,11 @@ test.for(['refusing', 'silent'] as const)(
     await admin.call(getMe);
 
     second.link.become(fault);
-    const answers = await Promise.all([admin.request(getMe), admin.request(createInvite, invite), admin.request(getHealth)]);
+    const answers = await Promise.all([
+      admin.request(getMe),
+      admin.request(createInvite, invite),
+      admin.request(getHealth),
+    ]);
     expect(answers.map(({ status }) => status)).toEqual([503, 503, 503]);
 
     second.link.become('working');
@@ -32,7 +36,9 @@ test.for(['refusing', 'silent'] as const)(
   },
 );
 
-test('with mail down, an invite waits, Admin → System says why, and it goes later', async ({ onTestFinished }) => {
+test('with mail down, an invite waits, Admin → System says why, and it goes later', async ({
+  onTestFinished,
+}) => {
   const port = await getPort();
   const { server, admin } = await startCompany({
     ports: { mailer: smtpMailer(`smtp://127.0.0.1:${port}`, 'bellwether@example.com') },
@@ -52,7 +58,9 @@ test('with mail down, an invite waits, Admin → System says why, and it goes la
   const inbox = await startSmtpInbox(port);
   onTestFinished(inbox.close);
   server.jobs.start();
-  await eventually(async () => expect(await admin.call(getSystemStatus)).toMatchObject({ mail: { error: null }, failingJobs: [] }));
+  await eventually(async () =>
+    expect(await admin.call(getSystemStatus)).toMatchObject({ mail: { error: null }, failingJobs: [] }),
+  );
   await admin.call(sendTestMail);
   expect(inbox.mails.map(({ to }) => to)).toEqual([invite.email, admin.email]);
 });
@@ -68,7 +76,10 @@ test('an admin runs a failed job again without waiting', async ({ onTestFinished
   expect((await admin.call(listInvites)).items).toMatchObject([{ mailState: 'sent' }]);
 });
 
-test('a full disk fails that upload alone, and leaves nothing behind', async ({ company, onTestFinished }) => {
+test('a full disk fails that upload alone, and leaves nothing behind', async ({
+  company,
+  onTestFinished,
+}) => {
   const { server, manager, harbor } = company;
   server.runtime.log.level = 'silent';
   const handle = await open(server.filesDir);

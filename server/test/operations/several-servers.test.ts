@@ -46,7 +46,10 @@ test('messages, changes and files cross from one server to the other', async ({ 
   expect((await admin.call(getSystemStatus)).servers).toHaveLength(2);
 });
 
-test('failed sign-ins count across servers, and a sign-out closes a socket on the other', async ({ company, second }) => {
+test('failed sign-ins count across servers, and a sign-out closes a socket on the other', async ({
+  company,
+  second,
+}) => {
   const { server, desk } = company;
   const guess = { email: desk.email, password: 'not-the-password' };
   const statuses = [];
@@ -65,12 +68,17 @@ test('each job runs once', async ({ company, second }) => {
   server.jobs.start();
   second.jobs.start();
   const emails = Array.from({ length: 30 }, (_unused, index) => `invited${index + 10}@example.com`);
-  await Promise.all(emails.map((email) => admin.call(createInvite, { email, role: 'front_desk', locationId: harbor.id })));
+  await Promise.all(
+    emails.map((email) => admin.call(createInvite, { email, role: 'front_desk', locationId: harbor.id })),
+  );
   await eventually(async () => expect((await admin.call(getSystemStatus)).waitingJobs).toBe(0));
   expect([...server.mailbox, ...second.mailbox].map(({ to }) => to).sort()).toEqual(emails);
 });
 
-test('a server that missed a sign-out while cut off closes that socket, and hears the other again', async ({ company, second }) => {
+test('a server that missed a sign-out while cut off closes that socket, and hears the other again', async ({
+  company,
+  second,
+}) => {
   const { manager, desk } = company;
   const deskThere = await second.signInAs(desk.email);
   const socket = await deskThere.connect();
@@ -85,16 +93,20 @@ test('a server that missed a sign-out while cut off closes that socket, and hear
   await eventually(() => expect(again.heard('message:new')).toMatchObject([{ body: 'Back?' }]));
 });
 
-test("a dead server's job is taken over, and apps are made to catch up", { timeout: 60_000 }, async ({ company }) => {
-  const { server, admin, desk } = company;
-  await admin.call(createInvite, { email: 'invited@example.com', role: 'admin' });
-  await sql`
+test(
+  "a dead server's job is taken over, and apps are made to catch up",
+  { timeout: 60_000 },
+  async ({ company }) => {
+    const { server, admin, desk } = company;
+    await admin.call(createInvite, { email: 'invited@example.com', role: 'admin' });
+    await sql`
     insert into servers values (gen_random_uuid(), '1.0.0', 'killed', now(), now());
     update graphile_worker._private_jobs set locked_by = 'killed', locked_at = now()`.execute(server.db);
-  server.jobs.start();
-  const socket = await desk.connect();
+    server.jobs.start();
+    const socket = await desk.connect();
 
-  await eventually(() => expect(server.mailbox).toMatchObject([{ to: 'invited@example.com' }]), 45_000);
-  await eventually(() => expect(socket.connected).toBe(false));
-  expect((await admin.call(getSystemStatus)).servers).toHaveLength(1);
-});
+    await eventually(() => expect(server.mailbox).toMatchObject([{ to: 'invited@example.com' }]), 45_000);
+    await eventually(() => expect(socket.connected).toBe(false));
+    expect((await admin.call(getSystemStatus)).servers).toHaveLength(1);
+  },
+);

@@ -19,7 +19,9 @@ export const test = base.extend<Fixtures>({
 
   async second({ company: { server } }, provide) {
     const link = await startFaultyLink(server.runtime.config.databaseUrl);
-    const second = await startTestServer({ settings: { DATABASE_URL: link.url, FILES_DIR: server.filesDir } });
+    const second = await startTestServer({
+      settings: { DATABASE_URL: link.url, FILES_DIR: server.filesDir },
+    });
     await provide({ ...second, link });
     await second.close();
     await link.close();

@@ -57,7 +57,7 @@ export async function startTestServer({ now = '2027-01-21T15:00:00Z', ports, set
     logLevel: 'error',
     ports: {
       clock,
-      files: await directoryFileStore(filesDir),
+      files: await directoryFileStore(config.filesDir),
       mailer: { send: async (mail) => void mailbox.push(mail) },
       push: socketPushGateway,
       startReaderThread,

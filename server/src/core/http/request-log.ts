@@ -10,7 +10,11 @@ import { randomUUID } from 'node:crypto';
 class OneLinePerRequest extends LogController {
   override incomingRequest(): void {}
 
-  override requestCompleted(err: Error | null | undefined, request: FastifyRequest, reply: FastifyReply): void {
+  override requestCompleted(
+    err: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
     reply.log.info(
       {
         method: request.method,
@@ -25,7 +29,9 @@ class OneLinePerRequest extends LogController {
   }
 }
 
-export function logOptions(level: LogLevel): Pick<FastifyServerOptions, 'logger' | 'logController' | 'genReqId'> {
+export function logOptions(
+  level: LogLevel,
+): Pick<FastifyServerOptions, 'logger' | 'logController' | 'genReqId'> {
   return {
     genReqId: () => randomUUID(),
     logController: new OneLinePerRequest(),

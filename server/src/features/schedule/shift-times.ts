@@ -1,6 +1,8 @@
+import { Day, Instant } from '@bellwether/contract/primitives';
 import { endDayOf } from '@bellwether/contract/schedule/rules';
 import type { ShiftTerms } from '@bellwether/contract/schedule/schemas';
 import { instantAt } from '../../core/calendar';
+import { invalid } from '../../core/refusal';
 
 export interface TimedShift extends ShiftTerms {
   id?: string;
@@ -13,6 +15,7 @@ export function timerFor(timeZone: string): <Terms extends ShiftTerms>(terms: Te
   const known = new Map<string, string>();
   function instant(day: string, time: string): string {
     const found = known.get(day + time) ?? instantAt(day, time, timeZone).toISOString();
+    if (!Instant.validate(found) || !Day.validate(day)) throw invalid('date_out_of_range');
     known.set(day + time, found);
     return found;
   }
