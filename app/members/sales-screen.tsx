@@ -7,27 +7,29 @@ import { ContactList } from '@/components/members/contact-list';
 import { MemberDetail } from '@/components/members/member-detail';
 import { MemberList } from '@/components/members/member-list';
 import { SalesTabs } from '@/components/members/sales-tabs';
+import { RecoveriesPane } from '@/components/recoveries/recoveries-pane';
 import { SplitView } from '@/components/ui/split-view';
-import { useCan } from '@/hooks/use-me';
+import { useCan, useCurrentLocation } from '@/hooks/use-me';
 import { useNavigation, useParams } from '@/hooks/use-navigation';
 import { useOnLocationSwitch } from '@/hooks/use-on-location-switch';
 
 export default function SalesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const firstSection = useCan('members.view') ? 'lapsed' : 'goals';
+  const current = useCurrentLocation();
+  const [seesMembers, seesGoals] = [useCan('members.view'), useCan('goals.view')];
+  const firstSection = seesMembers ? 'lapsed' : seesGoals ? 'goals' : 'recoveries';
   const { section = firstSection, id } = useParams<'Sales'>();
   useOnLocationSwitch(() => navigation.navigate('Sales', { section }));
 
-  function renderSection(location: Location): ReactElement {
-    const pane = {
-      location,
-      title: t('members.title'),
-      tabs: <SalesTabs locationId={location.id} section={section} />,
-    };
+  const frame = { title: t('members.title'), tabs: <SalesTabs locationId={current?.id} section={section} /> };
+  if (section === 'recoveries') return <RecoveriesPane key={current?.id} {...frame} location={current} />;
+
+  const renderSection = (location: Location): ReactElement => {
+    const pane = { ...frame, location };
     if (section === 'goals') return <GoalsPane {...pane} />;
     return section === 'contacts' ? <ContactList {...pane} /> : <MemberList {...pane} status={section} />;
-  }
+  };
 
   const list = <AtOneLocation title={t('members.title')}>{renderSection}</AtOneLocation>;
   if (section === 'goals' && !id) return list;

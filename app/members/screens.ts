@@ -13,7 +13,7 @@ export const membersScreens: Screens = {
     path: 'sales/:section?',
     title: 'members.title',
     load: () => import('./sales-screen'),
-    access: ['members.view', 'goals.view'],
+    access: ['members.view', 'goals.view', 'reports.view'],
     tab: { icon: 'trending-up', order: 2 },
   },
   Member: {

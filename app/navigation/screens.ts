@@ -15,6 +15,7 @@ import { sourcesScreens } from '@/app/sources/screens';
 import { scheduleScreens } from '@/app/schedule/screens';
 import { tasksScreens } from '@/app/tasks/screens';
 import { systemScreens } from '@/app/system/screens';
+import { todayScreens } from '@/app/today/screens';
 import type { NamedScreen } from '@/hooks/use-screens';
 import type { ScreenName } from '@/src/navigation';
 
@@ -22,6 +23,7 @@ import type { ScreenName } from '@/src/navigation';
 const features = [
   chatScreens,
   dashboardScreens,
+  todayScreens,
   locationsScreens,
   membersScreens,
   accessRequestsScreens,

@@ -15,6 +15,7 @@ export function describeChanges({ diff, names, subject }: AuditLog, t: TFunction
     ...t('audit.values', { returnObjects: true }),
     ...t('common.roles', { returnObjects: true }),
     ...t('goals.metrics', { returnObjects: true }),
+    ...t('members.billing_periods', { returnObjects: true }),
     ...t('members.methods', { returnObjects: true }),
     ...t('members.outcomes', { returnObjects: true }),
     ...t('files.owners', { returnObjects: true }),

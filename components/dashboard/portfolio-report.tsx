@@ -1,12 +1,12 @@
 import { exportPortfolio, getPortfolio } from '@bellwether/contract/dashboard/routes';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/components/ui/icon-button';
+import { NeedsAttention } from '@/components/attention/needs-attention';
+import { RecoveriesLink } from '@/components/recoveries/recoveries-link';
+import { TodayCard } from '@/components/today/today-card';
 import { Loaded } from '@/components/ui/loaded';
-import { MonthPicker } from '@/components/ui/period-picker';
+import { ReportMonth } from '@/components/ui/report-month';
 import { Screen } from '@/components/ui/screen';
-import { Inline } from '@/components/ui/stack';
-import { useDownload } from '@/hooks/use-files';
 import { useMe } from '@/hooks/use-me';
 import { useRead } from '@/hooks/use-read';
 import { PortfolioTable } from './portfolio-table';
@@ -15,24 +15,23 @@ import { SYNC_WATCH } from './sync-banner';
 
 function Report(): ReactElement {
   const { t } = useTranslation();
-  const { openExport, isPending } = useDownload();
   const [chosenMonth, setChosenMonth] = useState<string>();
   const query = useRead(getPortfolio, { month: chosenMonth }, SYNC_WATCH);
   const month = chosenMonth ?? query.data?.month;
   return (
     <>
+      <TodayCard />
       {month !== undefined && (
-        <Inline>
-          <MonthPicker value={month} onChange={setChosenMonth} />
-          <IconButton
-            icon="download-outline"
-            label={t('common.export_csv')}
-            disabled={isPending}
-            onPress={() => openExport(exportPortfolio, { month }, `portfolio-${month}.csv`)}
-          />
-        </Inline>
+        <ReportMonth
+          name="portfolio"
+          exportRoute={exportPortfolio}
+          input={{ month }}
+          onChange={setChosenMonth}
+        />
       )}
       <Loaded query={query}>{(portfolio) => <PortfolioTable portfolio={portfolio} />}</Loaded>
+      <RecoveriesLink />
+      <NeedsAttention />
     </>
   );
 }

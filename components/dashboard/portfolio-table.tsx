@@ -9,6 +9,7 @@ import { Table, type Column } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
+import { useOpenPath } from '@/hooks/use-open-path';
 import { chooseLocation } from '@/src/store/location';
 
 /** A location, or a total, which lacks some of its fields. */
@@ -36,26 +37,29 @@ export function PortfolioTable({
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
+  const openPath = useOpenPath();
 
   const count = (
     figure: 'activeMembers' | 'frozenMembers' | 'lapsedMembers' | 'contacts',
-    title: string,
+    section: 'active' | 'frozen' | 'lapsed' | 'contacts',
   ): Column<Line> => ({
-    title,
+    title: t(`dashboard.columns.${section}`),
     width: 84,
     sortBy: (line) => line[figure],
-    render: ({ [figure]: value }) => (typeof value === 'number' ? format.number(value) : null),
+    render: ({ [figure]: value }) => (typeof value === 'number' ? format.number(value) : '–'),
+    onOpen: ({ id }) => openPath(`/sales/${section}`, id),
   });
   const columns: Column<Line>[] = [
-    count('activeMembers', t('dashboard.columns.active')),
-    count('frozenMembers', t('dashboard.columns.frozen')),
-    count('lapsedMembers', t('dashboard.columns.lapsed')),
-    count('contacts', t('dashboard.columns.contacts')),
+    count('activeMembers', 'active'),
+    count('frozenMembers', 'frozen'),
+    count('lapsedMembers', 'lapsed'),
+    count('contacts', 'contacts'),
     {
       title: t('dashboard.columns.sales'),
       width: 116,
       sortBy: (line) => line.salesAmount,
       render: (line) => format.money(line.salesAmount, line.currency),
+      onOpen: ({ id }) => openPath('/sales/goals', id),
     },
     {
       title: t('dashboard.columns.target'),

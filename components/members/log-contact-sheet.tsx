@@ -12,29 +12,28 @@ import { ChoiceField } from '@/components/ui/fields/choice-field';
 import { MomentField } from '@/components/ui/fields/moment-field';
 import { TextField } from '@/components/ui/fields/text-field';
 import { FormSheet } from '@/components/ui/form-sheet';
-import { useOutbox } from '@/hooks/use-outbox';
+import { useLogContact } from '@/hooks/use-log-contact';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 
 interface Props {
   member: Member;
-  method: ContactMethod;
+  chosen: { method: ContactMethod; outcome?: ContactOutcome };
   today: string;
+  onLogged?: (outcome: ContactOutcome) => void;
   onClose: () => void;
 }
 
-export function LogContactSheet({ member, method, today, onClose }: Props): ReactElement {
+export function LogContactSheet({ member, chosen, today, onLogged, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { queue } = useOutbox('contact_log');
+  const logContact = useLogContact(member);
   const form = useSchemaForm({
     schema: ContactDetails,
-    defaults: { method, note: '', followUpOn: shiftDay(today, DEFAULT_CALL_BACK_DAYS) },
-    save: (details) =>
-      queue({
-        ...details,
-        memberId: member.id,
-        memberName: member.name,
-        createdAt: new Date().toISOString(),
-      }).then(onClose),
+    defaults: { ...chosen, note: '', followUpOn: shiftDay(today, DEFAULT_CALL_BACK_DAYS) },
+    async save(details) {
+      await logContact(details);
+      onClose();
+      onLogged?.(details.outcome);
+    },
   });
   return (
     <FormSheet

@@ -8,10 +8,12 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useMe } from '@/hooks/use-me';
+import { useMemberWords } from '@/hooks/use-member-words';
 import type { Tone } from '@/src/theme';
 
-const STATUS_TONES: Record<MemberStatus, Tone> = {
+const STATUS_TONES: Record<MemberStatus | 'slipping', Tone> = {
   active: 'good',
+  slipping: 'warning',
   recovered: 'good',
   frozen: 'accent',
   lapsed: 'muted',
@@ -71,7 +73,9 @@ export function MemberRow({
 }: Props & { isSelected?: boolean; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { name, status, lastVisit, frozenUntil } = member;
+  const words = useMemberWords();
+  const { name, lastVisit, frozenUntil, slipping } = member;
+  const status = slipping ? 'slipping' : member.status;
   const visit = lastVisit
     ? t('members.last_visit_ago', { count: Math.max(daysBetween(lastVisit, today), 0) })
     : t('members.no_visit');
@@ -83,7 +87,7 @@ export function MemberRow({
     <Row
       {...row}
       title={name}
-      detail={visit + thaw}
+      detail={slipping ? words.slipping(slipping) : visit + thaw}
       leading={<Avatar name={name} />}
       trailing={<Badge label={t(`members.statuses.${status}`)} tone={STATUS_TONES[status]} />}
     >

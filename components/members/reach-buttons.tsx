@@ -1,26 +1,29 @@
+import type { Location } from '@bellwether/contract/locations/schemas';
 import type { ContactMethod, Member } from '@bellwether/contract/members/schemas';
+import { getCallSettings } from '@bellwether/contract/today/routes';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Inline } from '@/components/ui/stack';
+import { useMe } from '@/hooks/use-me';
+import { useOutreachWording } from '@/hooks/use-outreach-wording';
+import { useRead } from '@/hooks/use-read';
+import { reachLinks } from '@/src/utils/reach-links';
 import { METHOD_ICONS } from './contact-card';
 
 interface Props {
-  member: Pick<Member, 'phone' | 'email'>;
+  member: Member;
+  location: Location;
   onReach: (method: ContactMethod) => void;
 }
 
-/** Opens the device's own phone, messages or mail app. */
-export function ReachButtons({ member: { phone, email }, onReach }: Props): ReactElement | null {
+/** Opens the device's own phone, messages or mail app, with the location's wording. */
+export function ReachButtons({ member, location, onReach }: Props): ReactElement | null {
   const { t } = useTranslation();
-  // An extension would otherwise be dialled as part of the number.
-  const number = phone?.replace(/(\d)\s*[a-z#].*$/i, '$1').replace(/[^\d+]/g, '');
-  const links = {
-    call: number && `tel:${number}`,
-    text: number && `sms:${number}`,
-    email: email && `mailto:${encodeURIComponent(email).replace('%40', '@')}`,
-  };
+  const { name } = useMe();
+  const wording = useOutreachWording(useRead(getCallSettings, { locationId: location.id }).data);
+  const links = reachLinks(member, wording, { name, studio: location.name });
   const ways = (['call', 'text', 'email'] as const).flatMap((method) =>
     links[method] ? [{ method, link: links[method] }] : [],
   );

@@ -20,6 +20,8 @@ export interface Column<Line> {
   width: number;
   sortBy: (line: Line) => SortKey;
   render: (line: Line) => ReactNode;
+  /** Opens the list behind one of its figures. */
+  onOpen?: (line: Line) => void;
 }
 
 interface Props<Line> {
@@ -100,11 +102,18 @@ export function Table<Line extends { id: string; name: string }>({
           ))}
         </View>
         <ScrollView horizontal contentContainerStyle={styles.figures}>
-          {columns.map(({ title, width, render }, index) => (
+          {columns.map(({ title, width, render, onOpen: openFigure }, index) => (
             <View key={index} style={[{ flexGrow: width, minWidth: width }, isMatrix && { width }]}>
               {renderHeading(title, index)}
               {[...lines, ...footer].map((line) => {
                 const content = render(line);
+                const isTotal = footer.includes(line);
+                const figure =
+                  typeof content === 'string' ? (
+                    <Text variant={isTotal ? 'row' : 'body'}>{content}</Text>
+                  ) : (
+                    content
+                  );
                 return (
                   <View
                     key={line.id}
@@ -112,10 +121,12 @@ export function Table<Line extends { id: string; name: string }>({
                     aria-label={`${line.name}, ${title}`}
                     style={[styles.cell, styles.figure, lineHeight]}
                   >
-                    {typeof content === 'string' ? (
-                      <Text variant={footer.includes(line) ? 'row' : 'body'}>{content}</Text>
+                    {openFigure && !isTotal ? (
+                      <Tappable onPress={() => openFigure(line)} style={styles.opener}>
+                        {figure}
+                      </Tappable>
                     ) : (
-                      content
+                      figure
                     )}
                   </View>
                 );
@@ -141,4 +152,5 @@ const styles = StyleSheet.create({
   wrapped: { flexShrink: 1, textAlign: 'center' },
   cell: { justifyContent: 'center', borderTopWidth: 1, borderTopColor: color.line },
   figure: { alignItems: 'flex-end' },
+  opener: { flex: 1, alignSelf: 'stretch', alignItems: 'flex-end', justifyContent: 'center' },
 });

@@ -109,6 +109,7 @@ export function serveFixtures({ answer }: InMemoryServer): void {
     slipping: 0,
     due: LAPSED_NAMES.length,
     hasMembers: true,
+    hasVisitHistory: true,
     hasVisitData: true,
   }));
   answer(listMembers, ({ status }) => ({

@@ -6,19 +6,23 @@ import { seedGoals } from './goals';
 import { seedMembers } from './members';
 import { seedSchedule } from './schedule';
 import { seedPaperwork } from './paperwork';
+import { seedPlans } from './plans';
 import { seedCompany, type SampleCompany } from './sample-company';
 import { seedSources } from './sources';
 import { seedTasks } from './tasks';
+import { seedToday } from './today';
 
 // prettier-ignore
 const featureSeeds = [
   seedMembers,
   seedSources,
+  seedPlans,
   seedGoals,
   seedPaperwork,
   seedEducation,
   seedSupplies,
   seedSchedule,
+  seedToday,
   seedTasks,
   seedChat,
 ];

@@ -62,7 +62,8 @@ async function replayCalls(work: Writing, studio: SampleStudio, roster: Roster, 
   const dueIds = new Set(due.map(({ id }) => id));
 
   for (const { id, externalId, visitsAgo } of roster) {
-    if (!dueIds.has(id) || chance(externalId, day, 'called') > (ago < 14 ? 0.14 : 0.35)) continue;
+    if (!dueIds.has(id) || chance(externalId, 'overlooked') < 0.15) continue;
+    if (chance(externalId, day, 'called') > (ago < 14 ? 0.14 : 0.35)) continue;
     const comesBackSoon = visitsAgo.some((visit) => visit < ago && visit > ago - 12);
     const [outcome, note] = comesBackSoon
       ? (['rebooked', 'Booked Saturday at 9:00.'] as const)

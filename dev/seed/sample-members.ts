@@ -64,7 +64,7 @@ function sampleMember(studio: StudioKey, story: Story, index: number): SampleMem
   const away = breakOf(story, id);
   const joinedAgo = (away?.fromAgo ?? 0) + between(away ? 40 : 3, 1100, id, 'joined');
   // A few regulars have just begun to drift.
-  const lastSeenAgo = chance(id, 'drifts') < 0.03 ? between(11, 22, id, 'drift') : between(0, 3, id, 'seen');
+  const lastSeenAgo = chance(id, 'drifts') < 0.06 ? between(11, 22, id, 'drift') : between(0, 3, id, 'seen');
   const certainAgo = [away?.fromAgo, away?.untilAgo, Math.min(lastSeenAgo, joinedAgo)];
   const visitsAgo = Array.from({ length: Math.min(HISTORY_DAYS + 30, joinedAgo) + 1 }, (_unused, ago) => ago)
     .filter((ago) => !away || ago >= away.fromAgo || ago <= away.untilAgo)

@@ -75,6 +75,8 @@ export const MemberCounts = z.object({
   due: z.number(),
   hasMembers: z.boolean(),
   hasVisitData: z.boolean(),
+  /** Whether it has each visit, which habits need, and not just the latest. */
+  hasVisitHistory: z.boolean(),
 });
 export type MemberCounts = z.infer<typeof MemberCounts>;
 
@@ -108,6 +110,7 @@ export const ContactDetails = z.object({
   note: text(2000).default(''),
   followUpOn: Day.nullish(),
 });
+export type ContactDetails = z.infer<typeof ContactDetails>;
 
 export const NewContactLog = ContactDetails.extend({
   clientId: text(100).min(1),

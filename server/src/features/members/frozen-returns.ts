@@ -6,7 +6,7 @@ import { loadLocation } from '../locations';
 import { monthlyDues, sumsOfDues } from './plans';
 import { isCountedAs } from './queries';
 
-const WEEKS_AHEAD = 8;
+const WEEKS_AHEAD = 6;
 
 export async function loadFrozenReturns(scope: Scope, locationId: string): Promise<FrozenReturns> {
   const { today, firstWeekday } = await loadLocation(scope, locationId);

@@ -91,7 +91,7 @@ export function isDueOn(day: string): Expression<boolean> {
 }
 
 export async function countMembers(reading: Reading, locationId: string): Promise<MemberCounts> {
-  const { today, hasVisitData, membersAsOf } = await loadLocation(reading, locationId);
+  const { today, hasVisitData, visitsFrom, membersAsOf } = await loadLocation(reading, locationId);
   const count = (condition: Expression<unknown>): RawBuilder<number> =>
     sql<number>`(select count(*) from members where location_id = ${locationId} and ${condition})`;
   const counts = await reading.db
@@ -102,7 +102,7 @@ export async function countMembers(reading: Reading, locationId: string): Promis
       count(isDueOn(today)).as('due'),
     ])
     .executeTakeFirstOrThrow();
-  return { ...counts, hasVisitData, hasMembers: membersAsOf !== null };
+  return { ...counts, hasVisitData, hasVisitHistory: visitsFrom !== null, hasMembers: membersAsOf !== null };
 }
 
 export function countNeverContacted(

@@ -105,17 +105,17 @@ export async function listTasks(
   return { ...page, items: page.items.map((row) => withToday(reading, row)) };
 }
 
-/** Someone's open tasks at a location, or at none, that are due by its today, the most overdue first. */
+/** Someone's open tasks at a location, or at none, that are due by its today, the most overdue first. With no id, anywhere. */
 export async function loadDueTasks(
   scope: Scope,
   userId: string,
-  location: { id: string; today: string },
+  location: { id?: string; today: string },
 ): Promise<Task[]> {
   const rows = await selectTasks(scope)
     .where('assigneeId', '=', userId)
     .where(isOpen)
     .where('dueDate', '<=', location.today)
-    .where((row) => row('locationId', '=', location.id).or('locationId', 'is', null))
+    .where(sql<boolean>`(location_id = ${location.id ?? null}) is not false`)
     .orderBy('dueDate')
     .orderBy('createdAt')
     .orderBy('id')

@@ -1,6 +1,7 @@
 import { can } from '@bellwether/contract/permissions';
 import type { Page, PageQuery } from '@bellwether/contract/primitives';
 import type { Call, DayOfCalls, Today } from '@bellwether/contract/today/schemas';
+import { after, DAY_MS, localDay } from '../../core/calendar';
 import { anyOf } from '../../core/database/expressions';
 import { fetchPage } from '../../core/database/paging';
 import type { Reading } from '../../core/runtime';
@@ -48,6 +49,16 @@ async function loadShiftsAndCalls(
   };
 }
 
+async function loadOwnTasks(reading: Reading, here: StoredLocation | undefined): Promise<Today['tasks']> {
+  const { actor, now } = reading;
+  // No zone is a whole day ahead of UTC.
+  const tasks = await loadDueTasks(reading, actor.id, here ?? { today: localDay(after(now, DAY_MS), 'UTC') });
+  return tasks.filter(
+    ({ locationId, dueDate, today }) =>
+      dueDate !== null && dueDate <= today && can(actor, 'tasks.work', locationId ?? undefined),
+  );
+}
+
 export async function loadToday(reading: Reading, locationId: string | undefined): Promise<Today> {
   const { actor } = reading;
   const locations = await loadAskedLocations(reading, locationId);
@@ -55,7 +66,7 @@ export async function loadToday(reading: Reading, locationId: string | undefined
   const [shiftsAndCalls, mustReads, tasks, approvals] = await Promise.all([
     here ? loadShiftsAndCalls(reading, here) : { ...NO_CALLS, shifts: [] },
     can(actor, 'chat.use') ? listUnconfirmedMustReads(reading) : [],
-    here && can(actor, 'tasks.work', here.id) ? loadDueTasks(reading, actor.id, here) : [],
+    loadOwnTasks(reading, here),
     loadApprovals(reading, actor, locations),
   ]);
   return { ...shiftsAndCalls, mustReads, tasks, approvals };

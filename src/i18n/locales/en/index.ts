@@ -1,5 +1,6 @@
 export { default as access_requests } from './access-requests.json';
 export { default as agreements } from './agreements.json';
+export { default as attention } from './attention.json';
 export { default as audit } from './audit.json';
 export { default as auth } from './auth.json';
 export { default as chat } from './chat.json';
@@ -15,9 +16,11 @@ export { default as schedule } from './schedule.json';
 export { default as people } from './people.json';
 export { default as permissions } from './permissions.json';
 export { default as profile } from './profile.json';
+export { default as recoveries } from './recoveries.json';
 export { default as shell } from './shell.json';
 export { default as supplies } from './supplies.json';
 export { default as sources } from './sources.json';
 export { default as studio_requests } from './studio-requests.json';
 export { default as tasks } from './tasks.json';
 export { default as system } from './system.json';
+export { default as today } from './today.json';
