@@ -17,6 +17,8 @@ export const SIDEWAYS = 'sideways';
 
 // A browser follows the release of a dragged card with a click on it.
 const CLICK_AFTER_DROP_MS = 150;
+// Until it has been carried this far, a card held near an edge scrolls nothing and lands where it was.
+const SETTING_OFF = 8;
 
 export interface Point {
   x: number;
@@ -46,6 +48,18 @@ interface Scene {
   onMove: (move: Move) => void;
 }
 
+interface Flight {
+  scene: Scene;
+  home: Move;
+  press: Press;
+  /** The pointer within the board's frame: where it pressed, and where it is now. */
+  start: Point;
+  pointer: Point;
+  /** The pointer within the card. */
+  grip: Point;
+  hasSetOff: boolean;
+}
+
 export interface Drag {
   store: StoreApi<DragState>;
   setScene: (scene: Scene) => void;
@@ -66,12 +80,12 @@ export function createDrag(corner: SharedValue<Point>): Drag {
   const offsets = new Map<string, number>();
   const offsetOf = (name: string): number => offsets.get(name) ?? 0;
   let scene: Scene | undefined;
-  let flight: { scene: Scene; home: Move; grip: Point; frameOnScreen: Point; pointer: Point } | undefined;
+  let flight: Flight | undefined;
   let nextFrame = 0;
   let landedAt = 0;
 
   function aim(): void {
-    if (!flight) return;
+    if (!flight?.hasSetOff) return;
     const { home, grip, pointer } = flight;
     const { columns, height, pitch } = flight.scene;
     const column = columns[columnIndexAt(pointer.x + offsetOf(SIDEWAYS), columns.length)];
@@ -119,18 +133,21 @@ export function createDrag(corner: SharedValue<Point>): Drag {
       x: cardLeftIn(columnIndex) - offsetOf(SIDEWAYS) + press.x,
       y: COLUMN_BAR - offsetOf(columnId) + press.y,
     };
-    const frameOnScreen = { x: press.absoluteX - pointer.x, y: press.absoluteY - pointer.y };
-    flight = { scene, home, pointer, frameOnScreen, grip: { x: press.x, y: press.y % pitch } };
+    const grip = { x: press.x, y: press.y % pitch };
+    flight = { scene, home, press, grip, pointer, start: pointer, hasSetOff: false };
     follow(press);
     store.setState({ card, over: home, heldColumns: columns });
-    scrollAtEdges(performance.now());
   }
 
   function follow({ absoluteX, absoluteY }: Press): void {
     if (!flight) return;
-    const { frameOnScreen, grip } = flight;
-    flight.pointer = { x: absoluteX - frameOnScreen.x, y: absoluteY - frameOnScreen.y };
+    const { press, start, grip } = flight;
+    const [across, down] = [absoluteX - press.absoluteX, absoluteY - press.absoluteY];
+    flight.pointer = { x: start.x + across, y: start.y + down };
     corner.set({ x: flight.pointer.x - grip.x, y: flight.pointer.y - grip.y });
+    if (flight.hasSetOff || Math.hypot(across, down) < SETTING_OFF) return;
+    flight.hasSetOff = true;
+    scrollAtEdges(performance.now());
   }
 
   function cancel(): void {

@@ -9,7 +9,7 @@ import { forbidden, notFound } from '../../core/refusal';
 import type { Reading, Work } from '../../core/runtime';
 import { loadTaskFor, requireUnarchived } from './access';
 import { tellOfTask } from './notices';
-import { audienceOf } from './write-task';
+import { audienceOf, auditedTitle } from './write-task';
 
 const COMMENT_FIELDS = [
   'id',
@@ -27,7 +27,7 @@ function record(
   task: Task,
   { id, body }: TaskComment,
 ): void {
-  const snapshot = { id, body, title: task.title, locationId: task.locationId };
+  const snapshot = { id, body, title: auditedTitle(task), locationId: task.locationId };
   work.record(`task_comment.${verb}`, {
     ...(verb === 'deleted' ? { before: snapshot } : { after: snapshot }),
     audience: audienceOf(task),

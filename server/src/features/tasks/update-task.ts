@@ -36,7 +36,11 @@ export async function updateTask(work: Work, id: string, change: TaskChange): Pr
     title,
     description,
     ...(isReassigned && { assigneeId, assignedBy: work.actor.id }),
-    ...(dueDate !== before.dueDate && { dueDate, remindAt: reminderFor(work, dueDate, before.timezone) }),
+    ...(dueDate !== before.dueDate && {
+      dueDate,
+      remindAt: reminderFor(work, dueDate, before.timezone),
+      isSuperseded: false,
+    }),
     ...(state !== before.state && { ...inState(state, before), ...(await followState(work, before, state)) }),
   });
   if (isReassigned) await tellOfTask(work, [assigneeId], 'task_assigned', after, { name: work.actor.name });

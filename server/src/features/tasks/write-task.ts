@@ -21,13 +21,18 @@ export function inState(
   return { state, completedOn: state === 'done' ? (completedOn ?? today) : null };
 }
 
+/** Audit entries outlive accounts, so they don't quote a personal task. */
+export function auditedTitle(task: Task): string | null {
+  return isPersonal(task) ? null : task.title;
+}
+
 /** A task as the audit log tells it. */
 export function snapshotOf(task: Task): { id: string; [field: string]: unknown } {
-  const { id, locationId, title, description, assigneeId, dueDate, state, checklist } = task;
+  const { id, locationId, description, assigneeId, dueDate, state, checklist } = task;
   return {
     id,
     locationId,
-    title,
+    title: auditedTitle(task),
     description: description || null,
     assigneeId,
     dueDate,
