@@ -59,6 +59,18 @@ describe('a file as people save it', () => {
     expect(rows.map(({ person }) => person.name)).toEqual(['Total Fitness', 'Al']);
   });
 
+  test.each([
+    ['Count: 1,,5', ['Al']],
+    ['1 members,,', ['Al']],
+    ['Total de socios: 1,,5 €', ['Al']],
+    ['Suma,,5', ['Al']],
+    ['10 visits,Bo,', ['Al', 'Bo']],
+    [',Bo,5', ['Al', 'Bo']],
+  ])('a last row of "%s" leaves the members %j', async (last, names) => {
+    const { rows } = await read('members', `ID,Name,Dues\n1,Al,5\n${last}`);
+    expect(rows.map(({ person }) => person.name)).toEqual(names);
+  });
+
   test('a workbook is read from the sheet whose headers fit, with its typed dates and numbers', async () => {
     const date = (iso) => ({ value: new Date(iso), format: 'dd/mm/yyyy' });
     const workbook = await writeExcelFile([

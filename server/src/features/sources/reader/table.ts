@@ -22,6 +22,8 @@ export interface Table {
 
 const TOTALS_LABEL =
   /^(?:(?:grand|sub|report)[ -]?)?(?:total(?:s|es)?|sum)(?: (?:clients|members|customers|rows|records|sales|visits|general|for .*))?(?: ?[:(].*| [\d.,]+(?: \w+)?)?$/i;
+const CLOSING_LABEL =
+  /^\D+: ?\d[\d.,]*$|^[\d.,]+ (?:clients|members|customers|people|rows|records|sales|visits|socios|clientes)$|^(?:count|suma|summe|gesamt)$/i;
 const FOOTNOTE =
   /: |^[#*©] |^[=_*`~]+$|\b(?:generated|printed|exported|report|page \d|\d+ (?:rows|records|results))\b/i;
 const DATE_OR_EMAIL = /\d[-/]\w+[-/]\d|\d\.\d\d?\.\d|@/;
@@ -83,6 +85,12 @@ function isGrandTotal(cells: Cell[], width: number): boolean {
   );
 }
 
+/** A last row such as "Number of clients: 9" or "9 members", with nothing but blanks and figures beside it. */
+function isClosingCount(cells: Cell[], width: number): boolean {
+  const [label = '', ...others] = filled(cells);
+  return others.length + 1 < width && CLOSING_LABEL.test(label) && !others.some((text) => /\p{L}/u.test(text) || DATE_OR_EMAIL.test(text));
+}
+
 /** Cuts the table out of a sheet, passing over titles, blank rows, repeated headers, totals and footnotes. */
 export function tableOfGrid(grid: Cell[][], kind: SourceKind, saved: string[]): Table {
   const header = findHeaderRow(grid, kind, saved);
@@ -95,7 +103,8 @@ export function tableOfGrid(grid: Cell[][], kind: SourceKind, saved: string[]): 
     if (index > header.index && !isAroundTheTable(cells, headerTexts))
       rows.push({ number: index + 1, cells });
   });
-  if (isGrandTotal(rows.at(-1)?.cells ?? [], headerCells.length)) rows.pop();
+  const last = rows.at(-1)?.cells ?? [];
+  if (isGrandTotal(last, headerCells.length) || isClosingCount(last, headerCells.length)) rows.pop();
   checkSize(rows.length, headerCells.length);
   return { headers: nameColumns(headerCells), rows, omitsBlankColumns: false };
 }
