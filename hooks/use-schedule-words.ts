@@ -23,6 +23,7 @@ interface ScheduleWords {
   job: (job: string) => string;
 }
 
+const NO_BREAK_SPACE = '\u00a0';
 const DAY_PERIOD = /\D*$/;
 
 // Ranges are put together here because Hermes has no `formatRange`.
@@ -33,7 +34,9 @@ export function useScheduleWords(): ScheduleWords {
 
   const times: ScheduleWords['times'] = (start, end) => {
     const sharesPeriod = start < end && periodOf(start) === periodOf(end);
-    return `${sharesPeriod ? format.time(start).replace(DAY_PERIOD, '') : format.time(start)} – ${format.time(end)}`;
+    const from = sharesPeriod ? format.time(start).replace(DAY_PERIOD, '') : format.time(start);
+    // A narrow block wraps at the dash, never between an hour and its "PM".
+    return [from, format.time(end)].map((time) => time.replaceAll(' ', NO_BREAK_SPACE)).join(' – ');
   };
   const shortTimes: ScheduleWords['shortTimes'] = (start, end) =>
     periodOf(end) ? times(start, end).replaceAll(':00', '') : times(start, end);

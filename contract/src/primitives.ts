@@ -9,6 +9,8 @@ const isPlausibleYear = (date: string): boolean => date >= '1900' && date < '220
 
 /** A calendar day at a location, `YYYY-MM-DD`. */
 export const Day = z.iso.date().refine(isPlausibleYear, refusedAs('date_out_of_range'));
+/** A wall clock's `HH:mm`. An end at or before its start means the next day. */
+export const Time = z.iso.time({ precision: -1 });
 export const Month = z
   .string()
   .regex(/^\d{4}-(0[1-9]|1[0-2])$/)

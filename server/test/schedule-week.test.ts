@@ -1,3 +1,5 @@
+import { listAudit } from '@bellwether/contract/audit/routes';
+import { exportMyData } from '@bellwether/contract/profile/routes';
 import { updateLocation } from '@bellwether/contract/locations/routes';
 import { approveCoverage, approveTimeOff } from '@bellwether/contract/schedule/request-routes';
 import * as routes from '@bellwether/contract/schedule/routes';
@@ -339,4 +341,21 @@ test('a calendar feed holds published shifts until it is replaced, revoked or it
     .where('id', '=', desk.id)
     .execute();
   expect((await fetch(third)).status).toBe(404);
+});
+
+test('"Download my data" holds one’s own published shifts, and no drafts', async ({ company }) => {
+  const { desk, colleague } = company;
+  const { id } = await addShift(company, { assigneeId: desk.id });
+  await addShift(company, { assigneeId: desk.id, day: TUESDAY, publish: false });
+  await addShift(company, { assigneeId: colleague.id });
+  expect(await desk.call(exportMyData)).toMatchObject({ shifts: [{ id, day: MONDAY, hours: 8 }] });
+});
+
+test('an audit entry says which shift it is about, though its day stayed the same', async ({ company }) => {
+  const { desk, admin } = company;
+  const { id } = await addShift(company);
+  await desk.call(routes.pickUpShift, { id });
+  expect((await admin.call(listAudit, { action: 'shift.picked_up' })).items).toMatchObject([
+    { diff: { day: { after: MONDAY }, startTime: { after: '09:00' }, state: { before: 'open' } } },
+  ]);
 });

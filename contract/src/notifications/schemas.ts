@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { refusedAs } from '../errors';
 import { TimeZone } from '../locations/schemas';
-import { Id, Instant, Values } from '../primitives';
+import { Id, Instant, Time, Values } from '../primitives';
 import type { NotificationType } from '../wording';
 
 /** What a notification is about. Each category is one of Profile's toggles. */
@@ -39,10 +39,8 @@ export const InboxEntry = z.object({
 });
 export type InboxEntry = z.infer<typeof InboxEntry>;
 
-const ClockTime = z.iso.time({ precision: -1 });
-
 export const QuietHours = z
-  .object({ from: ClockTime, until: ClockTime, timezone: TimeZone })
+  .object({ from: Time, until: Time, timezone: TimeZone })
   .refine(({ from, until }) => from !== until, refusedAs('quiet_hours_empty', 'until'));
 export type QuietHours = z.infer<typeof QuietHours>;
 

@@ -2,13 +2,10 @@ import * as z from 'zod';
 import { daysBetween } from '../days';
 import { refusedAs } from '../errors';
 import { Person } from '../people/schemas';
-import { AtLocation, Day, Id, Instant, Name, text } from '../primitives';
+import { AtLocation, Day, Id, Instant, Name, text, Time } from '../primitives';
 
 const MAX_SLOTS = 1000;
 const MAX_LEAVE_DAYS = 366;
-
-/** A location's wall clock, `HH:mm`. An end at or before its start means the next day. */
-const Time = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 /** What a shift's `role` holds: a label for the work, which has nothing to do with access. */
 export const JobName = text(60).min(1);

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { refusedAs } from '../errors';
-import { Day, Id, Instant, Name, text } from '../primitives';
+import { Day, Id, Instant, Name, text, Time } from '../primitives';
 
 const MAX_QUANTITY = 1_000_000_000;
 
@@ -51,6 +51,6 @@ export const InventoryAdjustment = z.object({
   createdAt: Instant,
   /** The location's day and time. */
   day: Day,
-  time: z.string(),
+  time: Time,
 });
 export type InventoryAdjustment = z.infer<typeof InventoryAdjustment>;

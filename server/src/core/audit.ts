@@ -11,6 +11,8 @@ type Snapshot = { id: string | number; locationId?: string | null; [field: strin
 export type Change = ({ before: Snapshot; after?: Snapshot } | { before?: Snapshot; after: Snapshot }) & {
   /** Where the record has no `locationId` of its own. */
   locationId?: string | null;
+  /** What tells a reader which record this is, such as a shift's day. It is kept even though it didn't change. */
+  about?: Record<string, string>;
   /** Who did it, where nobody is signed in yet. */
   userId?: string;
   /** Whose screens to tell. By default the location's, or everyone's for a record with none. */
@@ -51,6 +53,8 @@ function diffOf(entityType: EntityType, change: Change): AuditEntry['diff'] {
       ? { hidden: true }
       : { before: withoutPrivateFields(before), after: withoutPrivateFields(after) };
   }
+  for (const [field, value] of Object.entries(change.about ?? {}))
+    diff[field] ??= { before: value, after: value };
   return diff;
 }
 

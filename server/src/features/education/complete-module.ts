@@ -34,7 +34,7 @@ async function confirm(
     .where('id', '=', before.id)
     .returning(COMPLETION_FIELDS)
     .executeTakeFirstOrThrow();
-  recordFor(work, learner, 'training_completion.confirmed', { before, after: { ...after, module: title } });
+  recordFor(work, learner, 'training_completion.confirmed', { before, after, about: { module: title } });
   if (credits > 0) await enterCredits(work, learner, { kind: 'training', delta: credits, reason: title });
   await tellOfModule(work, [learner.id], learner.locationId, {
     type: 'training_confirmed',
@@ -79,7 +79,7 @@ async function addCompletion(
     })
     .returning(COMPLETION_FIELDS)
     .executeTakeFirstOrThrow();
-  recordFor(work, learner, 'training_completion.created', { after: { ...added, module: module.title } });
+  recordFor(work, learner, 'training_completion.created', { after: added, about: { module: module.title } });
   return added;
 }
 

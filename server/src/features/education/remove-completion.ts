@@ -13,7 +13,10 @@ async function remove(
   how: 'withdrawn' | 'declined' | 'undone',
 ): Promise<void> {
   await work.db.deleteFrom('trainingCompletions').where('id', '=', completion.id).execute();
-  recordFor(work, learner, `training_completion.${how}`, { before: { ...completion, module: module.title } });
+  recordFor(work, learner, `training_completion.${how}`, {
+    before: completion,
+    about: { module: module.title },
+  });
   await tellOfModule(work, [learner.id], learner.locationId, {
     type: 'training_unconfirmed',
     module,

@@ -4,6 +4,7 @@ import { findHolders } from '../../core/access/rights';
 import type { Writing } from '../../core/runtime';
 import type { StoredLocation } from '../locations';
 import { REQUESTS_PATH, tellOfShift } from './notices';
+import { aboutShift } from './write-shifts';
 
 /** An open or claimed request, with the shift that it is about. */
 export interface LiveRequest {
@@ -21,9 +22,10 @@ export function liveRequestOf(location: StoredLocation, shift: Shift): LiveReque
 export async function recordStep(
   work: Writing,
   action: AuditAction,
+  shift: Shift,
   change: { before?: Coverage; after: Coverage },
 ): Promise<void> {
-  work.record(action, change);
+  work.record(action, { ...change, about: { ...aboutShift(shift), requesterId: change.after.requesterId } });
   const userIds = await findHolders(work.db, 'schedule.view', change.after.locationId, { admins: 'always' });
   work.afterCommit(() => work.runtime.live.broadcast({ userIds }, 'coverage:update', change.after));
 }
@@ -31,7 +33,7 @@ export async function recordStep(
 export async function takeStep(
   work: Writing,
   action: AuditAction,
-  { coverage }: LiveRequest,
+  { shift, coverage }: LiveRequest,
   next: Pick<Coverage, 'state' | 'coverId'>,
 ): Promise<void> {
   await work.db
@@ -39,7 +41,7 @@ export async function takeStep(
     .set({ ...next, alertedAt: null })
     .where('id', '=', coverage.id)
     .execute();
-  await recordStep(work, action, { before: coverage, after: { ...coverage, ...next } });
+  await recordStep(work, action, shift, { before: coverage, after: { ...coverage, ...next } });
 }
 
 export function tellOfCoverage(

@@ -16,6 +16,15 @@ export const schedule: Feature = {
     for (const table of ['timeOffRequests', 'availability', 'calendarFeeds'] as const)
       await db.deleteFrom(table).where('userId', '=', userId).execute();
   },
+  exportAssigned: async ({ db, actor }) => ({
+    shifts: await db
+      .selectFrom('shifts')
+      .select(['id', 'locationId', 'day', 'startTime', 'endTime', 'start', 'end', 'hours', 'role', 'state'])
+      .where('assigneeId', '=', actor.id)
+      .where('state', '<>', 'draft')
+      .orderBy('start')
+      .execute(),
+  }),
   userColumns: {
     'shifts.assignee_id': 'kept',
     'coverage_requests.requester_id': 'kept',

@@ -57,10 +57,14 @@ async function releaseAt(work: Writing, userId: string, locationId: string): Pro
     .where('userId', '=', userId)
     .where('locationId', '=', locationId)
     .where('state', '=', 'pending')
-    .returning(['id', 'locationId', 'state'])
+    .returning(['id', 'locationId', 'userId', 'from', 'to', 'state'])
     .execute();
   for (const after of withdrawn)
-    work.record('time_off_request.cancelled', { before: { ...after, state: 'pending' }, after });
+    work.record('time_off_request.cancelled', {
+      before: { ...after, state: 'pending' },
+      after,
+      about: { from: after.from, to: after.to },
+    });
 }
 
 /** An admin has no list of locations, so look for where they still have something. */

@@ -24,7 +24,7 @@ export async function requestCoverage(
     .values({ shiftId, isSickCall, locationId: location.id, requesterId: actor.id, createdAt: now })
     .returning(['id', 'shiftId', 'locationId', 'requesterId', 'coverId', 'state', 'isSickCall'])
     .executeTakeFirstOrThrow();
-  await recordStep(work, 'coverage_request.created', { after: coverage });
+  await recordStep(work, 'coverage_request.created', shift, { after: coverage });
 
   const request = { location, shift, coverage };
   const roster = await loadRoster(work, location, [shift]);

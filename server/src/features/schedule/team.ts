@@ -43,7 +43,7 @@ export async function saveSettings(work: Work, settings: ScheduleSettings): Prom
 export async function saveJobs(work: Work, membershipId: string, listed: string[]): Promise<Jobs> {
   const before = await work.db
     .selectFrom('memberships')
-    .select(['id', 'locationId', 'jobs'])
+    .select(['id', 'userId', 'locationId', 'jobs'])
     .where('id', '=', membershipId)
     .forNoKeyUpdate()
     .executeTakeFirst();

@@ -98,7 +98,7 @@ async function settle(
     .where('state', '=', before.state)
     .returning('id')
     .executeTakeFirstOrThrow(() => conflict('conflict'));
-  work.record(`time_off_request.${state}`, { before, after });
+  work.record(`time_off_request.${state}`, { before, after, about: { from: after.from, to: after.to } });
   await tellOfTimeOff(work, location, after);
   return { ...after, affectedShifts: [] };
 }

@@ -7,6 +7,7 @@ import { endRequestFor, liveRequestOf, tellOfCoverage, type LiveRequest } from '
 import { findCovers } from './eligibility';
 import { loadShifts } from './queries';
 import { loadRoster } from './roster';
+import { aboutShift } from './write-shifts';
 
 const PATIENCE_MS = 30 * MINUTE_MS;
 const SOON_MS = 2 * HOUR_MS;
@@ -27,6 +28,7 @@ export async function alertManagers(work: Writing, request: LiveRequest): Promis
   work.record('coverage_request.escalated', {
     before: coverage,
     after: { ...coverage, alertedAt: work.now },
+    about: aboutShift(shift),
   });
 
   const covers = findCovers(await loadRoster(work, location, [shift]), shift);

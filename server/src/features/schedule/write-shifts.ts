@@ -24,6 +24,11 @@ function audited({ id, locationId, day, startTime, endTime, role, assigneeId, st
   return { id, locationId, day, startTime, endTime, role, assigneeId, state };
 }
 
+/** What an audit entry's reader knows a shift by. */
+export function aboutShift({ day, startTime, endTime }: Shift): Record<string, string> {
+  return { day, startTime, endTime };
+}
+
 /** People see their own shifts from whichever location they have open. */
 function announceToAssignees(work: Writing, shifts: Shift[]): void {
   const userIds = shifts.flatMap(({ assigneeId, state }) =>
@@ -63,7 +68,8 @@ export async function changeShifts(
   const ids = [...before.keys()];
   await work.db.updateTable('shifts').set(changes).where('id', '=', anyOf(ids)).execute();
   const changed = await loadShifts(work, ids);
-  for (const shift of changed) work.record(action, { before: before.get(shift.id), after: audited(shift) });
+  for (const shift of changed)
+    work.record(action, { before: before.get(shift.id), after: audited(shift), about: aboutShift(shift) });
   announceToAssignees(work, [...shifts, ...changed]);
   return changed;
 }

@@ -88,7 +88,11 @@ function isGrandTotal(cells: Cell[], width: number): boolean {
 /** A last row such as "Number of clients: 9" or "9 members", with nothing but blanks and figures beside it. */
 function isClosingCount(cells: Cell[], width: number): boolean {
   const [label = '', ...others] = filled(cells);
-  return others.length + 1 < width && CLOSING_LABEL.test(label) && !others.some((text) => /\p{L}/u.test(text) || DATE_OR_EMAIL.test(text));
+  return (
+    others.length + 1 < width &&
+    CLOSING_LABEL.test(label) &&
+    !others.some((text) => /\p{L}/u.test(text) || DATE_OR_EMAIL.test(text))
+  );
 }
 
 /** Cuts the table out of a sheet, passing over titles, blank rows, repeated headers, totals and footnotes. */
