@@ -6,7 +6,10 @@ import { startExpo } from './expo';
 
 const OUTPUT = 'dist/web';
 
-const [exitCode] = await once(startExpo(['export', '--platform', 'web', '--output-dir', OUTPUT]), 'exit');
+const [exitCode] = await once(
+  startExpo(['export', '--platform', 'web', '--source-maps', '--output-dir', OUTPUT]),
+  'exit',
+);
 if (exitCode !== 0) process.exit(1);
 
 // Compressed once here, so that the server never spends time on it.

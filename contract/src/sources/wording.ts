@@ -6,6 +6,8 @@ export const sourcesWording = inBothLanguages(
       export_empty: 'This file is empty. Export it again from your booking system.',
       export_too_many_rows: 'This has more than {{limit, number}} rows. Export a shorter range of dates.',
       export_too_many_columns: 'This has more than {{limit, number}} columns. Export fewer of them.',
+      export_too_many_parts:
+        'This JSON has more than {{limit, number}} objects and lists. Export less at a time.',
       export_too_complex: 'This file takes too much to read. Save just its table as “CSV UTF-8”.',
       export_workbook_too_large: 'This workbook unpacks to over {{limit}} MB. Save the sheet as “CSV UTF-8”.',
       export_not_utf8:
@@ -89,6 +91,8 @@ export const sourcesWording = inBothLanguages(
       export_empty: 'El archivo está vacío. Expórtalo de nuevo desde tu sistema de reservas.',
       export_too_many_rows: 'Tiene más de {{limit, number}} filas. Exporta un periodo más corto.',
       export_too_many_columns: 'Tiene más de {{limit, number}} columnas. Exporta menos.',
+      export_too_many_parts:
+        'Este JSON tiene más de {{limit, number}} objetos y listas. Exporta menos cada vez.',
       export_too_complex: 'Este archivo cuesta demasiado de leer. Guarda solo su tabla como «CSV UTF-8».',
       export_workbook_too_large:
         'El libro ocupa más de {{limit}} MB descomprimido. Guarda la hoja como «CSV UTF-8».',

@@ -23,6 +23,8 @@ export function createJobRunner(runtime: Runtime, pgPool: pg.Pool): JobRunner {
   const options: RunnerOptions = {
     pgPool,
     noHandleSignals: true,
+    // Unless they are batched, a job's ending that fails to be stored ends the whole process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries(
       jobs.map((job) => [job.name, async (payload) => void (await job.run(openScope(runtime), payload))]),
     ),

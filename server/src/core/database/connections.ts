@@ -10,7 +10,7 @@ const PROBE_MS = 1000;
 pg.defaults.user ??= userInfo().username;
 
 interface Connections {
-  addPool: (options: pg.PoolConfig) => pg.Pool;
+  addPool: (options: pg.PoolConfig, Pool?: typeof pg.Pool) => pg.Pool;
   close: () => Promise<void>;
 }
 
@@ -25,8 +25,8 @@ export function connectTo(connectionString: string, onConnectionError: (error: E
     return socket.once('close', () => sockets.delete(socket));
   }
 
-  function addPool(options: pg.PoolConfig): pg.Pool {
-    const pool = new pg.Pool({
+  function addPool(options: pg.PoolConfig, Pool = pg.Pool): pg.Pool {
+    const pool = new Pool({
       connectionString,
       stream,
       connectionTimeoutMillis: PATIENCE_MS,

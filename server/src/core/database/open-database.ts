@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { SetupError } from '../../config';
 import { connectTo } from './connections';
+import { ForgivingPool } from './forgiving-pool';
 import type { DB } from './generated-types';
 import { migrate } from './migrate';
 import { withPreparedStatements } from './prepared-statements';
@@ -34,7 +35,7 @@ export async function openDatabase(
   const { addPool, close } = connectTo(connectionString, onConnectionError);
   // Compiling a plan just in time costs more than any of our queries takes.
   const pool = addPool({ max: 10, types: rowTypes, options: '-c jit=off -c timezone=UTC' });
-  const backgroundPool = addPool({ max: 5 });
+  const backgroundPool = addPool({ max: 5 }, ForgivingPool);
   const db = new Kysely<DB>({
     dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],

@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
-const HASHED_NAME = /[.-][0-9a-f]{32}\./;
+const HASHED_NAME = /[.-][0-9a-f]{32}\.\w+$/;
 
 /** Serves the web app under `/app`, if it was built. Every screen's address gets the same page. */
 export async function serveWebApp(http: FastifyInstance, root: string): Promise<void> {

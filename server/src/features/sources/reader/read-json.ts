@@ -16,6 +16,7 @@ const USUAL_NAMES: Record<SourceKind, string> = {
   sales: 'sales|payments|orders|transactions',
 };
 const WORTH_OF_A_USUAL_NAME = 5;
+const MAX_OBJECTS_AND_LISTS = 1_500_000;
 
 /** JSON.parse would round an id of 16 digits or more, and could make two people one. */
 function quoteLongIntegers(text: string): string {
@@ -23,7 +24,17 @@ function quoteLongIntegers(text: string): string {
   return text.replace(/([^\\]"\s*:\s*)(\d{16,})(?=\s*[,}])/g, '$1"$2"');
 }
 
+/** Counted in the text, because each takes many times its two characters once parsed. */
+function checkParts(text: string): void {
+  const opening = /[[{]/g;
+  for (let count = 1; opening.test(text); count += 1) {
+    if (count > MAX_OBJECTS_AND_LISTS)
+      throw new ExportError('export_too_many_parts', { limit: MAX_OBJECTS_AND_LISTS });
+  }
+}
+
 function parse(text: string): unknown {
+  checkParts(text);
   try {
     return JSON.parse(quoteLongIntegers(text));
   } catch {

@@ -146,6 +146,7 @@ describe('a file that can’t be read', () => {
     ['export_broken_json', '{"people": [{"id": 1}'],
     ['export_json_without_rows', '{"errors": [{"message": "Bad key"}]}'],
     ['export_broken_quotes', 'Name,Email\n"Ana,a@x.co\nBen,b@x.co'],
+    ['export_too_many_parts', `[${'{},'.repeat(1_500_000)}{}]`],
     ['export_too_many_rows', `id\n${'1\n'.repeat(500_001)}`],
   ])('is refused as %s', async (code, content) => {
     await expect(read('members', content)).rejects.toMatchObject({ code });
