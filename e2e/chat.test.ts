@@ -35,7 +35,7 @@ test('a group is started, renamed, added to, muted and left @tablet', async ({
   await sheet.button('Leave group').click();
   await sheet.button('Leave group').click();
   await expect(screen.row('Harbor Yoga team')).toBeVisible();
-  await expect(screen.text('Closers')).toBeHidden();
+  await expect(screen.text('Closers')).toHaveCount(0);
 });
 
 test("unread counts are right with the device's clock five minutes off, and each thread keeps its draft", async ({

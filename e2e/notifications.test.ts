@@ -107,6 +107,7 @@ test('toggles and quiet hours are set from the inbox', async ({ company: { serve
   expect(await desk.call(getNotificationSettings)).toEqual({
     mutedCategories: ['tasks', 'supplies'],
     wantsMail: false,
+    wantsMondayMail: true,
     quietHours: { from: '22:00', until: '06:30', timezone: 'America/New_York' },
   });
 });
