@@ -73,6 +73,8 @@ create unique index on tasks (routine_id, routine_day) where routine_id is not n
 create index on tasks (assignee_id, completed_on);
 create index on tasks (assigned_by, completed_on);
 create index on tasks (location_id, completed_on);
+create index on tasks (due_order, created_at, id) where completed_on is null and not is_superseded;
+create index on tasks (completed_on, created_at, id) where completed_on is not null;
 create index on tasks (remind_at) where remind_at is not null;
 
 create table task_comments (

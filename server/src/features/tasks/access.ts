@@ -1,13 +1,14 @@
 import { mayManageBoards, maySeeTask, mayWorkTasks } from '@bellwether/contract/tasks/rules';
 import type { Board, Column } from '@bellwether/contract/tasks/schemas';
-import { sql, type Expression } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import { loadRights } from '../../core/access/rights';
 import { conflict, forbidden, invalid, notFound } from '../../core/refusal';
 import type { Reading, Scope, Work } from '../../core/runtime';
 import { loadBoard } from './board-queries';
-import { selectTasks, withToday, type StoredTask } from './queries';
+import { selectTasks, withToday, type StoredTask, type TaskQuery, type TaskRow } from './queries';
 
 type BoardId = string | Expression<string>;
+type Destination = Pick<Column, 'boardId' | 'state'> & Pick<Board, 'locationId' | 'isArchived'>;
 
 export function boardOf(table: 'tasks' | 'boardColumns', id: string): BoardId {
   return sql<string>`(select board_id from ${sql.table(table)} where id = ${id})`;
@@ -33,36 +34,50 @@ export async function lockBoardToManage(work: Work, boardId: BoardId): Promise<B
   return board;
 }
 
-export async function loadTaskFor(
+async function loadTaskIn<Row extends TaskRow>(
   reading: Reading,
+  query: TaskQuery<Row>,
   id: string,
-  query = selectTasks(reading),
-): Promise<StoredTask> {
-  const task = withToday(reading, await query.where('id', '=', id).executeTakeFirstOrThrow(notFound));
+): Promise<Row & StoredTask> {
+  const task = withToday(
+    reading,
+    (await query.where('id', '=', id).executeTakeFirstOrThrow(notFound)) as Row,
+  );
   if (!maySeeTask(reading.actor, task)) throw forbidden();
   return task;
 }
 
+export function loadTaskFor(reading: Reading, id: string): Promise<StoredTask> {
+  return loadTaskIn(reading, selectTasks(reading), id);
+}
+
 /** Locks a task for a change, with its board and any other that it is bound for. */
-export async function lockTaskFor(work: Work, id: string, ...otherBoards: BoardId[]): Promise<StoredTask> {
+export async function lockTaskIn<Row extends TaskRow>(
+  work: Work,
+  query: TaskQuery<Row>,
+  id: string,
+  ...otherBoards: BoardId[]
+): Promise<Row & StoredTask> {
   const lockedBoards = await lockBoards(work, boardOf('tasks', id), ...otherBoards);
-  const task = await loadTaskFor(work, id, selectTasks(work).forUpdate());
+  const task = await loadTaskIn(work, query.forUpdate(), id);
   if (task.boardId && !lockedBoards.includes(task.boardId)) throw conflict('conflict');
   return requireUnarchived(task);
 }
 
-/** A column that the caller may put cards in, with its board's location. */
-export async function loadColumnFor(
-  { db, actor }: Work,
-  id: string,
-): Promise<Column & Pick<Board, 'locationId'>> {
-  const column = await db
-    .selectFrom('boardColumns')
-    .innerJoin('boards', 'boards.id', 'boardId')
-    .selectAll('boardColumns')
-    .select(['locationId', 'isArchived'])
-    .where('boardColumns.id', '=', id)
-    .executeTakeFirstOrThrow(notFound);
+export function lockTaskFor(work: Work, id: string): Promise<StoredTask> {
+  return lockTaskIn(work, selectTasks(work), id);
+}
+
+/** What a card takes on from the column that it goes to. */
+export function destination(columnId: string): RawBuilder<Destination | null> {
+  return sql<Destination | null>`(
+    select json_build_object('boardId', board_id, 'state', state, 'locationId', location_id, 'isArchived', is_archived)
+    from board_columns join boards on boards.id = board_id where board_columns.id = ${columnId})`;
+}
+
+/** Refuses unless the caller may put cards there. */
+export function requireOpenTo({ actor }: Work, column: Destination | null): Destination {
+  if (!column) throw notFound();
   if (!mayWorkTasks(actor, column.locationId)) throw forbidden();
   return requireUnarchived(column);
 }

@@ -1,11 +1,11 @@
 import { MAX_CARDS, type NewTask, type Task } from '@bellwether/contract/tasks/schemas';
 import { conflict, invalid } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
-import { boardOf, loadColumnFor, lockBoards, requireAssignable } from './access';
+import { boardOf, destination, lockBoards, requireAssignable, requireOpenTo } from './access';
 import { loadBoard } from './board-queries';
 import { tellOfTask } from './notices';
 import { timeZoneAt, withToday } from './queries';
-import { rankAtEnd } from './ranks';
+import { rankAt } from './ranks';
 import { reminderFor } from './reminders';
 import { insertTask, inState, newChecklistItem, type TaskColumns } from './write-task';
 
@@ -19,7 +19,8 @@ export async function requireRoomOn(work: Work, boardId: string): Promise<void> 
 async function placeOf(work: Work, { columnId, locationId }: NewTask): Promise<TaskColumns> {
   if (!columnId) return { locationId };
   await lockBoards(work, boardOf('boardColumns', columnId));
-  const column = await loadColumnFor(work, columnId);
+  const found = await work.db.selectNoFrom(destination(columnId).as('column')).executeTakeFirstOrThrow();
+  const column = requireOpenTo(work, found.column);
   if (locationId && column.locationId && locationId !== column.locationId)
     throw invalid('column_elsewhere', 'columnId');
   await requireRoomOn(work, column.boardId);
@@ -27,7 +28,7 @@ async function placeOf(work: Work, { columnId, locationId }: NewTask): Promise<T
     locationId: column.locationId,
     boardId: column.boardId,
     columnId,
-    rank: await rankAtEnd(work.db, columnId),
+    rank: await rankAt(work.db, columnId, MAX_CARDS, null),
     state: column.state ?? undefined,
   };
 }

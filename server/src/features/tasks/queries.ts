@@ -11,7 +11,8 @@ import { fetchPage } from '../../core/database/paging';
 import type { Reading, Scope } from '../../core/runtime';
 
 export type StoredTask = Task & { timezone: string };
-type TaskQuery = SelectQueryBuilder<DB, 'tasks', Omit<StoredTask, 'today'>>;
+export type TaskRow = Omit<StoredTask, 'today'>;
+export type TaskQuery<Row = TaskRow> = SelectQueryBuilder<DB, 'tasks', Row>;
 
 /** A location's zone. What has no location keeps the time of most of the company. */
 export function timeZoneAt(locationId: Expression<unknown> | string | null): RawBuilder<string> {
@@ -28,7 +29,7 @@ export function withToday<Row extends { timezone: string }>(
   return { ...row, today: localDay(now, row.timezone) };
 }
 
-const isArchived = sql<boolean>`coalesce((select is_archived from boards where id = tasks.board_id), false)`;
+const isArchived = sql<boolean>`exists (select from boards where id = tasks.board_id and is_archived)`;
 
 /** A whole task, as a query selects it and a write returns it. */
 export const TASK_FIELDS = [

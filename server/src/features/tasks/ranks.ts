@@ -1,11 +1,14 @@
+import { MAX_CARDS } from '@bellwether/contract/tasks/schemas';
 import { generateKeyBetween, generateNKeysBetween } from 'fractional-indexing';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../core/database/open-database';
 
 // Callers hold the board's lock.
 
 // Ranks grow as cards keep landing in one gap. It takes about a thousand such moves to get here.
 const MAX_RANK_LENGTH = 200;
+
+type Gap = [above: string | null, below: string | null];
 
 export async function loadCardIds(db: Db, columnId: string): Promise<string[]> {
   const cards = await db
@@ -27,22 +30,33 @@ export async function rankAfresh(db: Db, columnId: string, cardIds: string[]): P
   );
 }
 
-export async function rankAtEnd(db: Db, columnId: string): Promise<string> {
-  const { rows } = await sql<{ rank: string | null }>`
-    select max(rank) as rank from tasks where column_id = ${columnId}`.execute(db);
-  return generateKeyBetween(rows[0]?.rank, null);
+/** The ranks on either side of a position among a column's cards, leaving out the one that is moving. */
+export function gapAt(columnId: string, position: number, cardId: string | null): RawBuilder<Gap> {
+  const cardsAbove = sql`${Math.min(position, MAX_CARDS)}::integer`;
+  return sql<Gap>`(
+    select array[ranks[least(${cardsAbove}, cardinality(ranks))], ranks[${cardsAbove} + 1]]
+    from (select array_agg(rank order by rank) as ranks from tasks
+      where column_id = ${columnId} and id is distinct from ${cardId}) others)`;
 }
 
-/** The rank that puts a card at this position among a column's other cards. */
-export async function rankAt(db: Db, columnId: string, position: number, cardId: string): Promise<string> {
-  const { rows } = await sql<{ rank: string }>`
-    select rank from tasks where column_id = ${columnId} and id <> ${cardId}
-    order by rank offset ${Math.max(position - 1, 0)} limit 2`.execute(db);
-  if (rows.length === 0) return rankAtEnd(db, columnId);
-  const [above, below] = position === 0 ? [undefined, ...rows] : rows;
-  const rank = generateKeyBetween(above?.rank, below?.rank);
-  if (rank.length <= MAX_RANK_LENGTH) return rank;
+/** A rank in that gap, unless it has grown too narrow. */
+export function rankIn([above, below]: Gap): string | undefined {
+  const rank = generateKeyBetween(above, below);
+  return rank.length <= MAX_RANK_LENGTH ? rank : undefined;
+}
 
+/** The rank that puts a card at this position, making room there if it must. */
+export async function rankAt(
+  db: Db,
+  columnId: string,
+  position: number,
+  cardId: string | null,
+): Promise<string> {
+  const { gap } = await db
+    .selectNoFrom(gapAt(columnId, position, cardId).as('gap'))
+    .executeTakeFirstOrThrow();
+  const rank = rankIn(gap);
+  if (rank) return rank;
   await rankAfresh(db, columnId, await loadCardIds(db, columnId));
   return rankAt(db, columnId, position, cardId);
 }
