@@ -76,7 +76,7 @@ test("an owner's Monday: from the portfolio to the proof, and to what needs atte
   await addMember(server, northside, { name: 'Elena Marsh' });
   const { screen, sheet, header, page, switchLocation } = await open(server, admin);
 
-  await screen.row('Recoveries').click();
+  await screen.row('Who came back').click();
   await screen.row('1 of 3 lost sheep came back').click();
   await expect(sheet.row('Priya Raman')).toContainText('Came back Jan 21');
   await sheet.button('Close').click();

@@ -9,7 +9,7 @@ const sender = { name: 'Sam Ortiz', studio: 'Barre & Co' };
 
 test.each(['Priya Raman', 'Raman, Priya Devi', 'Priya'])('a text to "%s" has their first name', (name) => {
   const { text } = reachLinks({ name, phone: '(202) 555-0101 ext. 4', email: null }, wording, sender);
-  expect(text).toBe(`sms:2025550101?&body=${encodeURIComponent('Hi Priya, Sam at Barre & Co {here}')}`);
+  expect(text).toBe(`sms:2025550101&body=${encodeURIComponent('Hi Priya, Sam at Barre & Co {here}')}`);
 });
 
 test("a member's name and address stay text in a mail link", () => {

@@ -1,4 +1,8 @@
 import type { Member } from '@bellwether/contract/members/schemas';
+import { Platform } from 'react-native';
+
+// iOS departs from RFC 5724 here.
+const BEFORE_SMS_BODY = Platform.OS === 'ios' ? '&' : '?';
 
 export interface OutreachWording {
   smsText: string;
@@ -35,8 +39,7 @@ export function reachLinks(
   const letter = wording.emailText.replace(/\r?\n/g, '\r\n');
   return {
     call: number && `tel:${number}`,
-    // iOS reads the body after an ampersand, and Android after a question mark.
-    text: number && `sms:${number}?&body=${fillIn(wording.smsText)}`,
+    text: number && `sms:${number}${BEFORE_SMS_BODY}body=${fillIn(wording.smsText)}`,
     email: address && `mailto:${address}?subject=${fillIn(wording.emailSubject)}&body=${fillIn(letter)}`,
   };
 }
