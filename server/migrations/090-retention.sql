@@ -16,7 +16,9 @@ alter table member_status_changes
   add lapse_ended_on date not null default 'infinity',
   add lapse_ending lapse_ending;
 create index on member_status_changes (location_id, lapse_ended_on)
-  include (member_id, changed_on, lapse_ending) where to_status = 'lapsed';
+  include (id, member_id, absence, changed_on, lapse_ending) where to_status = 'lapsed';
+create index on contact_logs (member_id, absence) include (contacted_on, outcome, user_id, is_recovery, created_at)
+  where member_status = 'lapsed' and voided_at is null;
 
 create view lapses as
 select id, member_id, location_id, absence, changed_on as lapsed_on, lapse_ended_on as ended_on, lapse_ending as ending

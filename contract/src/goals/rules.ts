@@ -9,17 +9,24 @@ export interface Pace {
   daysLeft: number;
 }
 
-export function paceOf({ month, progress }: Pick<Goal, 'month' | 'progress'>, today: string): Pace {
+/** Gives the pace of any goal of that month from its progress. */
+export function paceIn(month: string, today: string): (progress: number) => Pace {
   const days = daysBetween(firstDayOf(month), lastDayOf(month)) + 1;
   const daysGone = daysBetween(firstDayOf(month), today);
-  const isReached = progress >= 1;
-  if (daysGone < 0) return { standing: 'upcoming', expected: 0, daysLeft: days };
-  if (daysGone >= days) return { standing: isReached ? 'reached' : 'missed', expected: 1, daysLeft: 0 };
-  // Today isn't over, so nobody is behind for not having done today's share yet.
-  const keepsUp = progress >= daysGone / days;
-  return {
-    standing: isReached ? 'reached' : keepsUp ? 'on_pace' : 'behind',
-    expected: (daysGone + 1) / days,
-    daysLeft: days - daysGone,
+  return (progress) => {
+    const isReached = progress >= 1;
+    if (daysGone < 0) return { standing: 'upcoming', expected: 0, daysLeft: days };
+    if (daysGone >= days) return { standing: isReached ? 'reached' : 'missed', expected: 1, daysLeft: 0 };
+    // Today isn't over, so nobody is behind for not having done today's share yet.
+    const keepsUp = progress >= daysGone / days;
+    return {
+      standing: isReached ? 'reached' : keepsUp ? 'on_pace' : 'behind',
+      expected: (daysGone + 1) / days,
+      daysLeft: days - daysGone,
+    };
   };
+}
+
+export function paceOf({ month, progress }: Pick<Goal, 'month' | 'progress'>, today: string): Pace {
+  return paceIn(month, today)(progress);
 }

@@ -1,5 +1,5 @@
 import { monthOf } from '@bellwether/contract/days';
-import { paceOf } from '@bellwether/contract/goals/rules';
+import { paceIn } from '@bellwether/contract/goals/rules';
 import type { Scope } from '../../core/runtime';
 import { loadGoals } from './queries';
 
@@ -15,7 +15,8 @@ export async function countGoalsBehind(
       locations.filter((location) => location.today === today),
       monthOf(today),
     );
-    for (const { locationId } of goals.filter((goal) => paceOf(goal, today).standing === 'behind'))
+    const paceAt = paceIn(monthOf(today), today);
+    for (const { locationId } of goals.filter(({ progress }) => paceAt(progress).standing === 'behind'))
       counts.set(locationId, (counts.get(locationId) ?? 0) + 1);
   }
   return [...counts].map(([locationId, count]) => ({ locationId, count }));

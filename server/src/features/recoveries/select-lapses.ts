@@ -37,7 +37,7 @@ export function selectLapses({ locationIds, from, to }: Period): RawBuilder<unkn
     from lapses, lateral (
       select min(contacted_on) as first_contact_on,
         min(contacted_on) filter (where outcome = 'rebooked') as first_rebooked_on,
-        (array_agg(user_id order by is_recovery desc, created_at desc, arrival desc))[1] as staff_id
+        (array_agg(user_id order by is_recovery desc, created_at desc))[1] as staff_id
       from contact_logs
       where member_id = lapses.member_id and absence = lapses.absence and member_status = 'lapsed'
         and voided_at is null and contacted_on <= least(ended_on, ${to})

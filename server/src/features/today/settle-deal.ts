@@ -2,9 +2,7 @@ import { isSameJob } from '@bellwether/contract/schedule/rules';
 import type { Shift } from '@bellwether/contract/schedule/schemas';
 import { sql } from 'kysely';
 import { isDeepStrictEqual } from 'node:util';
-import { lockByName } from '../../core/database/expressions';
 import type { Scope } from '../../core/runtime';
-import { transact } from '../../core/transact';
 import type { StoredLocation } from '../locations';
 import { loadDayShifts } from '../schedule';
 import { loadCallSettings } from './call-settings';
@@ -19,13 +17,16 @@ export interface Deal {
   holders: Map<string, string>;
 }
 
+/** The id of the shift that holds each member's call. */
+type Stored = Record<string, string>;
+
 interface Standing {
   due: DueCall[];
   contactedIds: string[];
   /** Those who may see members and log contacts there. */
   allowedIds: string[];
-  /** The shift that held each member's call after today's last deal. */
-  stored: Record<string, string>;
+  /** Today's last deal. */
+  stored: Stored;
 }
 
 /** One statement, so that a contact logged meanwhile is seen by all of it or by none. */
@@ -44,7 +45,7 @@ function loadStanding(scope: Scope, location: StoredLocation): Promise<Standing>
         select user_id from grants
         where location_id is null or (location_id = ${id} and permissions @> '{members.view, contacts.log}')
       )`.as('allowedIds'),
-      sql<Standing['stored']>`coalesce(
+      sql<Stored>`coalesce(
         (select holders from call_deals where location_id = ${id} and day = ${today}), '{}'
       )`.as('stored'),
     ])
@@ -70,7 +71,7 @@ function workersOf(shifts: Shift[], allowedIds: string[], callingJobs: string[])
 }
 
 /** Calls are stored by shift and not by person, so that a covered shift takes its calls along. */
-function toStored(workers: WorkerOnShift[], holders: Deal['holders']): Standing['stored'] {
+function toStored(workers: WorkerOnShift[], holders: Deal['holders']): Stored {
   return Object.fromEntries(
     workers.flatMap(({ id, shifts }) => {
       const memberIds = [...holders.keys()].filter((memberId) => holders.get(memberId) === id).sort();
@@ -83,10 +84,24 @@ function toStored(workers: WorkerOnShift[], holders: Deal['holders']): Standing[
   );
 }
 
-async function workOutDeal(
-  scope: Scope,
-  location: StoredLocation,
-): Promise<{ deal: Deal; unsaved?: Standing['stored'] }> {
+/** Resolves to false if someone else's deal has replaced `before` meanwhile. */
+async function saveDeal(
+  { db }: Scope,
+  { id, today }: StoredLocation,
+  before: Stored,
+  after: Stored,
+): Promise<boolean> {
+  const { rows } = await sql`
+    insert into call_deals as deal values (${id}, ${today}, ${JSON.stringify(after)})
+    on conflict (location_id) do update set (day, holders) = (excluded.day, excluded.holders)
+      where deal.day <> excluded.day or deal.holders = ${JSON.stringify(before)}
+    returning day
+  `.execute(db);
+  return rows.length > 0;
+}
+
+/** Today's deal as things stand. It is made on reading, so nothing that bears on it has to know of it. */
+export async function settleDeal(scope: Scope, location: StoredLocation): Promise<Deal> {
   const [{ due, contactedIds, allowedIds, stored }, shifts, { callingJobs, callsEach }] = await Promise.all([
     loadStanding(scope, location),
     loadDayShifts(scope, location.id, location.today),
@@ -99,28 +114,8 @@ async function workOutDeal(
     Object.entries(stored).map(([memberId, shiftId]) => [memberId, assigneeOf.get(shiftId)]),
   );
   const holders = dealCalls({ due, workers, callsEach, held, contacted });
+
   const toStore = toStored(workers, holders);
-  return {
-    deal: { shifts, due, contacted, holders },
-    unsaved: isDeepStrictEqual(toStore, stored) ? undefined : toStore,
-  };
-}
-
-/** Today's deal as things stand. It is made on reading, so nothing that bears on it has to know of it. */
-export async function settleDeal(scope: Scope, location: StoredLocation): Promise<Deal> {
-  const unlocked = await workOutDeal(scope, location);
-  if (!unlocked.unsaved) return unlocked.deal;
-
-  return transact(scope, async (work) => {
-    await lockByName(work.db, `calls ${location.id}`);
-    const { deal, unsaved } = await workOutDeal(work, location);
-    if (!unsaved) return deal;
-    const row = { locationId: location.id, day: location.today, holders: JSON.stringify(unsaved) };
-    await work.db
-      .insertInto('callDeals')
-      .values(row)
-      .onConflict((existing) => existing.column('locationId').doUpdateSet(row))
-      .execute();
-    return deal;
-  });
+  const stands = isDeepStrictEqual(toStore, stored) || (await saveDeal(scope, location, stored, toStore));
+  return stands ? { shifts, due, contacted, holders } : settleDeal(scope, location);
 }
