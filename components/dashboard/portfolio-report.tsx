@@ -14,7 +14,6 @@ import { SetupSteps } from './setup-steps';
 import { SYNC_WATCH } from './sync-banner';
 
 function Report(): ReactElement {
-  const { t } = useTranslation();
   const [chosenMonth, setChosenMonth] = useState<string>();
   const query = useRead(getPortfolio, { month: chosenMonth }, SYNC_WATCH);
   const month = chosenMonth ?? query.data?.month;

@@ -1,4 +1,3 @@
-import { shiftDay } from '@bellwether/contract/days';
 import type { Page } from '@bellwether/contract/primitives';
 import type { Parsed } from '@bellwether/contract/route';
 import type * as routes from '@bellwether/contract/tasks/routine-routes';
