@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/fields/text-field';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useServices } from '@/hooks/use-services';
-import { keepSession } from '@/src/store/session';
+import { replaceSession } from '@/src/api/create-api';
 
 export default function AcceptInviteScreen({
   code,
@@ -23,7 +23,10 @@ export default function AcceptInviteScreen({
     schema: InviteAcceptance,
     defaults: { code, name: '', password: '' },
     failureField: 'password',
-    save: (acceptance) => api.call(acceptInvite, acceptance).then(keepSession).then(onFinish),
+    async save(acceptance) {
+      replaceSession(api, await api.call(acceptInvite, acceptance));
+      onFinish();
+    },
   });
   return (
     <WelcomeFrame

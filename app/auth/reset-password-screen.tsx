@@ -7,7 +7,7 @@ import { WelcomeFrame } from '@/components/auth/welcome-frame';
 import { Button } from '@/components/ui/button';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useServices } from '@/hooks/use-services';
-import { keepSession } from '@/src/store/session';
+import { replaceSession } from '@/src/api/create-api';
 
 export default function ResetPasswordScreen({
   code,
@@ -22,7 +22,10 @@ export default function ResetPasswordScreen({
     schema: PasswordReset,
     defaults: { code, password: '' },
     failureField: 'password',
-    save: (reset) => api.call(confirmReset, reset).then(keepSession).then(onFinish),
+    async save(reset) {
+      replaceSession(api, await api.call(confirmReset, reset));
+      onFinish();
+    },
   });
   return (
     <WelcomeFrame

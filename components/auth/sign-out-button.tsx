@@ -1,12 +1,11 @@
-import { signOut } from '@bellwether/contract/auth/routes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { ConfirmButton } from '@/components/ui/confirm';
 import { useServices } from '@/hooks/use-services';
+import { revokeSession } from '@/src/api/create-api';
 import { leaveDevice } from '@/src/store/leave-device';
 import { useOutboxStore } from '@/src/store/outbox';
-import { currentSession } from '@/src/store/session';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
@@ -14,9 +13,7 @@ export function SignOutButton(): ReactElement {
   const unsent = useOutboxStore((outbox) => outbox.entries);
 
   function handleSignOut(): void {
-    const refreshToken = currentSession()?.refreshToken ?? '';
-    // The device forgets the session even when the server can't be told.
-    void Promise.allSettled([api.call(signOut, { refreshToken })]);
+    revokeSession(api);
     leaveDevice();
   }
 

@@ -10,6 +10,7 @@ import { useMe } from '@/hooks/use-me';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useWrite } from '@/hooks/use-write';
 import { leaveDevice } from '@/src/store/leave-device';
+import { keepSession } from '@/src/store/session';
 import { showConfirmation } from '@/src/utils/toast';
 
 interface Props {
@@ -45,7 +46,7 @@ export function PasswordSheet({ onClose }: Props): ReactElement {
     defaults: { currentPassword: '', password: '' },
     failureField: 'password',
     async save(change) {
-      await send(change);
+      keepSession(await send(change));
       onClose();
       showConfirmation(t('profile.password_changed'));
     },

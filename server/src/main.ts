@@ -16,7 +16,7 @@ await runProgram(async () => {
     ports: {
       clock: systemClock,
       files: await directoryFileStore(config.filesDir),
-      mailer: smtpMailer(config.smtpUrl, config.mailFrom),
+      mailer: smtpMailer(config),
       push: socketPushGateway,
       startReaderThread: (options) => new Worker(new URL('./reader-thread.js', import.meta.url), options),
       studioFeed: httpsStudioFeed(config.sourceAllowedHosts),

@@ -45,6 +45,21 @@ describe('signing in', () => {
     expect(await attempt(desk)).toBe(200);
   });
 
+  test('counts the addresses of one IPv6 network as one caller', async ({ company: { server, desk } }) => {
+    const attemptFrom = async (address: string) =>
+      (
+        await fetch(server.url + auth.signIn.url, {
+          method: 'POST',
+          headers: { 'content-type': 'application/json', 'x-forwarded-for': address },
+          body: JSON.stringify({ email: desk.email, password: 'guess' }),
+        })
+      ).status;
+    await Promise.all(Array.from({ length: 10 }, (_, host) => attemptFrom(`2001:db8:0:1::${host}`)));
+    expect([await attemptFrom('2001:db8:0:1:a::b'), await attemptFrom('2001:db8:0:2::1')]).toEqual([
+      429, 401,
+    ]);
+  });
+
   test('an access token lasts 15 minutes', async ({ company }) => {
     const { accessToken } = await company.server.anonymous.call(auth.signIn, company.desk);
     company.server.clock.advance(14 * MINUTE_MS);
@@ -98,7 +113,7 @@ describe('a reset code', () => {
       code,
     );
 
-    for (const password of ['too short', 'Password123', '1234567890']) {
+    for (const password of ['too short', 'Password123', 'Ｐassword123', '1234567890']) {
       await expect(call(auth.confirmReset, { code, password })).rejects.toMatchObject({
         status: 400,
         fields: { password: expect.any(String) },
@@ -180,6 +195,13 @@ test.for(['update audit_log set user_id = null', 'delete from audit_log', 'trunc
     );
   },
 );
+
+test('every answer tells a browser to keep to HTTPS', async ({ company: { server } }) => {
+  for (const path of ['/health', '/me', '/nowhere', '/members/%zz', '/socket.io/?EIO=4&transport=polling']) {
+    const { headers } = await fetch(server.url + path);
+    expect(headers.get('strict-transport-security'), path).toBe('max-age=31536000; includeSubDomains');
+  }
+});
 
 test('every missing or wrong setting is named', () => {
   expect(() => readConfig({ PUBLIC_URL: 'http://ops.example.com', APP_SECRET: 'short' })).toThrow(

@@ -108,6 +108,23 @@ test("a photo gets an upright thumbnail, and one that can't have any still uploa
   }
 });
 
+test("a file's type is what its bytes say, and its sender's word only for text", async ({ company }) => {
+  const typeOf = async (content: Blob | string, type: string) =>
+    (await uploadDocument(company, new File([content], 'upload', { type }))).mime;
+  expect(await typeOf(await aPhoto(), 'application/pdf')).toBe('image/jpeg');
+  expect(await typeOf('not a picture', 'image/png')).toBe('application/octet-stream');
+  expect(await typeOf('Name,Email', 'text/csv')).toBe('text/csv');
+});
+
+test('a picture of over 70 megapixels is kept, but never unpacked for a thumbnail', async ({ company }) => {
+  const huge = sharp({ create: { width: 8400, height: 8400, channels: 3, background: 'teal' } });
+  const bytes = await huge.jpeg({ optimiseCoding: false }).toBuffer();
+  expect(await uploadDocument(company, new File([bytes], 'wall.jpg'))).toMatchObject({
+    mime: 'image/jpeg',
+    thumbnailUrl: null,
+  });
+});
+
 test('the sweep removes uploads that never joined a record, and bytes that have no row', async ({
   company,
 }) => {

@@ -10,6 +10,7 @@ import { seed } from '../../dev/seed';
 import { LOGINS } from '../../dev/seed/logins';
 import { features } from '../src/features';
 import { aPhoto } from './support/files';
+import { createClient } from './support/client';
 import { test } from './support/fixtures';
 import { addMember } from './support/members';
 import { startTestServer } from './support/test-server';
@@ -69,7 +70,7 @@ test(
   },
 );
 
-test('a new password needs the old one, and signs the other devices out', async ({
+test('a new password needs the old one, and replaces every session with a new one', async ({
   company: { server, desk },
 }) => {
   const otherDevice = await server.signInAs(desk.email);
@@ -77,9 +78,14 @@ test('a new password needs the old one, and signs the other devices out', async 
   await expect(
     desk.call(routes.changePassword, { currentPassword: 'wrong', password }),
   ).rejects.toMatchObject({ fields: { currentPassword: "That isn't your password." } });
-  await desk.call(routes.changePassword, { currentPassword: desk.password, password });
-  await expect(otherDevice.call(getMe)).rejects.toMatchObject({ status: 401 });
-  expect((await desk.call(routes.listDevices)).items).toMatchObject([{ isCurrent: true }]);
+  const { accessToken } = await desk.call(routes.changePassword, {
+    currentPassword: desk.password,
+    password,
+  });
+  for (const old of [desk, otherDevice]) await expect(old.call(getMe)).rejects.toMatchObject({ status: 401 });
+  expect((await createClient(server.url, () => accessToken).call(routes.listDevices)).items).toMatchObject([
+    { isCurrent: true },
+  ]);
   await server.anonymous.call(signIn, { email: desk.email, password });
 });
 

@@ -329,6 +329,7 @@ test('a calendar feed holds published shifts until it is replaced, revoked or it
   expect(
     events.map(({ summary, startDate, endDate }) => [summary, String(startDate), String(endDate)]),
   ).toEqual([['Towels, mats; more · Harbor Yoga', '2027-01-25T14:00:00Z', '2027-01-25T22:00:00Z']]);
+  expect(events[0].component.getFirstPropertyValue('url')).toContain(`at=${company.harbor.id}`);
 
   const second = await newLink();
   expect((await fetch(first)).status).toBe(404);

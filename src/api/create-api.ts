@@ -1,4 +1,4 @@
-import { refreshSession } from '@bellwether/contract/auth/routes';
+import { refreshSession, signOut } from '@bellwether/contract/auth/routes';
 import type { Session } from '@bellwether/contract/auth/schemas';
 import { toRequest, type Input, type Output, type Route } from '@bellwether/contract/route';
 import type { ApiRequest, Transport } from '@/src/services/transport';
@@ -22,6 +22,18 @@ export interface Api {
 }
 
 const signedOut = (): ApiError => new ApiError(401, { code: 'signed_out' });
+
+/** Asks the server to end this device's session. The device lets go of it whether or not that arrives. */
+export function revokeSession(api: Api): void {
+  const session = currentSession();
+  if (session) void Promise.allSettled([api.call(signOut, { refreshToken: session.refreshToken })]);
+}
+
+/** A mailed link can sign someone in on a device that is signed in already. */
+export function replaceSession(api: Api, session: Session): void {
+  revokeSession(api);
+  keepSession(session);
+}
 
 export function createApi(transport: Transport): Api {
   let refreshing: Promise<void> | undefined;

@@ -1,4 +1,4 @@
-import { User } from '../auth/schemas';
+import { Session, User } from '../auth/schemas';
 import { ById, Done, pageOf, PageQuery } from '../primitives';
 import type { Route } from '../route';
 import { DeletionRequest, Device, PasswordChange, ProfileChanges } from './schemas';
@@ -15,9 +15,9 @@ export const changePassword = {
   url: '/me/password',
   config: { access: 'signed-in' },
   schema: {
-    summary: "Change one's password, and sign every other device out",
+    summary: "Change one's password, end every session and start a new one",
     body: PasswordChange,
-    response: { 200: Done },
+    response: { 200: Session },
   },
 } satisfies Route;
 

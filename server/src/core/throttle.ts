@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 import { after } from './calendar';
 import { anyOf } from './database/expressions';
@@ -9,6 +10,12 @@ export interface Throttle {
   key: string;
   attempts: number;
   windowMs: number;
+}
+
+/** Who a throttle counts against. One IPv6 subscriber holds a whole /64 of addresses. */
+export function networkOf(ip: string): string {
+  if (!ipaddr.isValid(ip)) return ip;
+  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
 }
 
 /**

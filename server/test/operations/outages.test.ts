@@ -41,7 +41,13 @@ test('with mail down, an invite waits, Admin → System says why, and it goes la
 }) => {
   const port = await getPort();
   const { server, admin } = await startCompany({
-    ports: { mailer: smtpMailer(`smtp://127.0.0.1:${port}`, 'bellwether@example.com') },
+    ports: {
+      mailer: smtpMailer({
+        smtpUrl: `smtp://127.0.0.1:${port}`,
+        mailFrom: 'bellwether@example.com',
+        publicUrl: 'https://ops.example.com',
+      }),
+    },
   });
   onTestFinished(server.close);
   await admin.call(createInvite, invite);

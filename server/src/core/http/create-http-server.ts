@@ -46,7 +46,14 @@ export async function createHttpServer(config: Config, level: LogLevel): Promise
   http.setErrorHandler(sendFailure);
   http.setNotFoundHandler((request, reply) => sendFailure(notFound(), request, reply));
 
+  // Set beneath Fastify, whose hooks see neither Socket.IO's answers nor those to an unreadable address.
+  http.addHook('onReady', async () => {
+    http.server.prependListener('request', (_request, response) =>
+      response.setHeader('strict-transport-security', 'max-age=31536000; includeSubDomains'),
+    );
+  });
   await http.register(helmet, {
+    strictTransportSecurity: false,
     contentSecurityPolicy: {
       directives: {
         imgSrc: ["'self'", 'data:', 'blob:'],

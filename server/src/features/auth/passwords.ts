@@ -12,12 +12,13 @@ let decoyHash: Promise<string> | undefined;
 const normalized = (password: string): string => password.normalize('NFKC');
 
 /** Refuses a common password. The library's defaults are Argon2id with 19 MiB and two passes. */
-export async function hashNewPassword(password: string): Promise<string> {
+export async function hashNewPassword(typed: string): Promise<string> {
   const { dictionary } = await import('@zxcvbn-ts/language-common');
+  const password = normalized(typed);
   const isOneKey = new Set(password).size === 1;
   if (isOneKey || dictionary['passwords-common'].includes(password.toLowerCase()))
     throw invalid('password_common', 'password');
-  return hash(normalized(password));
+  return hash(password);
 }
 
 export async function passwordMatches(

@@ -6,7 +6,7 @@ import { invalid } from '../../core/refusal';
 import type { Job, Scope } from '../../core/runtime';
 import { hashCode, newCode } from '../../core/secret-codes';
 import type { Exchange } from '../../core/serve';
-import { countAttempt } from '../../core/throttle';
+import { countAttempt, networkOf } from '../../core/throttle';
 import { transact } from '../../core/transact';
 import { hashNewPassword } from './passwords';
 import { endSessionsOf, startSession } from './sessions';
@@ -36,7 +36,7 @@ export const mailResetLink: Job<{ email: string }> = {
 export async function requestReset(scope: Scope, email: string, ip: string): Promise<Done> {
   await countAttempt(scope, [
     { key: `reset ${email}`, attempts: 5, windowMs: HOUR_MS },
-    { key: `reset ${ip}`, attempts: 200, windowMs: HOUR_MS },
+    { key: `reset ${networkOf(ip)}`, attempts: 200, windowMs: HOUR_MS },
   ]);
   await transact(scope, async (work) => work.enqueue(mailResetLink, { email }, { maxAttempts: 8 }));
   return DONE;

@@ -51,16 +51,8 @@ export async function endSession(
 }
 
 /** Signs a person out everywhere, and voids the reset links that could sign them back in. */
-export async function endSessionsOf(
-  work: Writing,
-  userId: string,
-  { except }: { except?: string } = {},
-): Promise<void> {
-  await work.db
-    .deleteFrom('sessions')
-    .where('userId', '=', userId)
-    .where('id', 'is distinct from', except ?? null)
-    .execute();
+export async function endSessionsOf(work: Writing, userId: string): Promise<void> {
+  await work.db.deleteFrom('sessions').where('userId', '=', userId).execute();
   await work.db.deleteFrom('resetCodes').where('userId', '=', userId).execute();
   work.afterCommit(() => work.runtime.live.recheckAccess({ userIds: [userId] }));
 }

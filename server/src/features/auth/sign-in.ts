@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../../core/calendar';
 import { Refusal } from '../../core/refusal';
 import type { Scope } from '../../core/runtime';
 import type { Exchange } from '../../core/serve';
-import { countAttempt, refundAttempt, type Throttle } from '../../core/throttle';
+import { countAttempt, networkOf, refundAttempt, type Throttle } from '../../core/throttle';
 import { transact } from '../../core/transact';
 import { passwordMatches } from './passwords';
 import { readRefreshToken } from './refresh-tokens';
@@ -13,12 +13,12 @@ import { endSession, startSession } from './sessions';
 const credentialsWrong = (): Refusal => new Refusal(401, { code: 'credentials_wrong' });
 
 /** Narrowest first: one person's mistakes are stopped long before they count against their studio's Wi-Fi. */
-function signInThrottles(email: string, ip: string): Throttle[] {
+function signInThrottles(email: string, network: string): Throttle[] {
   const windowMs = 15 * MINUTE_MS;
   return [
-    { key: `sign-in ${email} ${ip}`, attempts: 10, windowMs },
+    { key: `sign-in ${email} ${network}`, attempts: 10, windowMs },
     { key: `sign-in ${email}`, attempts: 100, windowMs },
-    { key: `sign-in ${ip}`, attempts: 500, windowMs },
+    { key: `sign-in ${network}`, attempts: 500, windowMs },
   ];
 }
 
@@ -27,7 +27,7 @@ export async function signIn(
   { email, password }: Credentials,
   exchange: Exchange,
 ): Promise<Session> {
-  const throttles = signInThrottles(email, exchange.request.ip);
+  const throttles = signInThrottles(email, networkOf(exchange.request.ip));
   await countAttempt(scope, throttles);
   const user = await scope.db
     .selectFrom('users')

@@ -8,7 +8,7 @@ import { transact } from '../../core/transact';
 import { authorizeOwner, ownerRules } from './access';
 import { removeStoredFile } from './remove-attachments';
 import { requireSpace } from './storage';
-import { detectMime, makeThumbnail } from './thumbnails';
+import { makeThumbnail, mimeOf } from './thumbnails';
 
 /** A file counts against its record's location or, where the record has none, the one that the uploader names. */
 async function chargedLocation(
@@ -32,7 +32,7 @@ export async function uploadAttachment(reading: Reading, request: FastifyRequest
     );
     const fields = parseOrRefuse(UploadFields, upload.fields);
     const locationId = await chargedLocation(reading, fields);
-    const detectedMime = await detectMime(files, id);
+    const mime = await mimeOf(files, id, upload.claimedMime);
     const hasThumbnail = await makeThumbnail(files, id);
     const isJoined = fields.ownerId !== undefined && !ownerRules(reading, fields.ownerType).joinsLater;
 
@@ -47,7 +47,7 @@ export async function uploadAttachment(reading: Reading, request: FastifyRequest
           isJoined,
           sizeBytes,
           hasThumbnail,
-          mime: detectedMime ?? upload.claimedMime,
+          mime,
           uploadedBy: work.actor.id,
           createdAt: work.now,
         })

@@ -4,14 +4,14 @@ import { toRequest } from '@bellwether/contract/route';
 import { readCalendarFeed } from '@bellwether/contract/schedule/routes';
 import { standardJobKey } from '@bellwether/contract/schedule/rules';
 import type { CalendarFeed } from '@bellwether/contract/schedule/schemas';
-import { ICalCalendar } from 'ical-generator';
 import { loadRights, heldAtRow } from '../../core/access/rights';
-import { after, DAY_MS, HOUR_MS, localDay } from '../../core/calendar';
+import { after, DAY_MS, localDay } from '../../core/calendar';
 import { appLink, mailLanguage } from '../../core/mail';
 import { notFound } from '../../core/refusal';
 import type { Reading, Scope, Work } from '../../core/runtime';
 import { hashCode, newCode } from '../../core/secret-codes';
 import { word } from '../../core/wording';
+import { toICalendar } from './icalendar';
 
 const HISTORY_MS = 60 * DAY_MS;
 
@@ -60,7 +60,7 @@ export async function writeCalendar({ db, now, runtime }: Scope, code: string): 
   const shifts = await db
     .selectFrom('shifts')
     .innerJoin('locations', 'locations.id', 'locationId')
-    .select(['shifts.id', 'day', 'start', 'end', 'role', 'name as location'])
+    .select(['shifts.id', 'day', 'start', 'end', 'role', 'locationId', 'name as location'])
     .where('assigneeId', '=', userId)
     .where('state', '<>', 'draft')
     .where('day', '>=', localDay(after(now, -HISTORY_MS), 'UTC'))
@@ -68,19 +68,14 @@ export async function writeCalendar({ db, now, runtime }: Scope, code: string): 
     .orderBy('start')
     .execute();
 
-  const events = shifts.map(({ day, role, ...shift }) => {
+  const events = shifts.map(({ day, role, locationId, ...shift }) => {
     const key = standardJobKey(role);
     return {
       ...shift,
       stamp: now,
       summary: `${key ? word(language, `exports.jobs.${key}`) : role} · ${shift.location}`,
-      url: appLink(runtime.config, `/schedule?day=${day}`),
+      url: appLink(runtime.config, `/schedule?day=${day}`, locationId),
     };
   });
-  return new ICalCalendar({
-    name: word(language, 'exports.calendar.name'),
-    prodId: { company: 'Bellwether', product: 'Schedule' },
-    ttl: HOUR_MS / 1000,
-    events,
-  }).toString();
+  return toICalendar(word(language, 'exports.calendar.name'), events);
 }
