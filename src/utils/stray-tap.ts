@@ -7,7 +7,8 @@ let last = { control: '', timestamp: 0, pageX: 0, pageY: 0 };
 
 /** The second half of a double tap, landing on whatever the first half uncovered, such as the tabs under a sheet. */
 export function isStrayTap(control: string, event?: GestureResponderEvent): boolean {
-  if (!event) return false;
+  // A key press in a browser has no native event.
+  if (!event?.nativeEvent) return false;
   const {
     timestamp,
     pageX,
