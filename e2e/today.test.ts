@@ -24,10 +24,14 @@ test("a front-desk shift's calls are made from the Dashboard, one tap each, offl
   const calling = (name: string) => expect(screen.getByRole('heading', { name })).toBeVisible();
 
   await screen.row('3 calls').click();
+  await screen.row('Sam Ortiz · Front desk').click();
+  await expect(sheet.button("I can't make it")).toBeVisible();
+  await sheet.button('Close').click();
   await screen.button('Start calling').click();
   await calling('Priya Raman');
   await screen.button('Rebooked').dblclick();
   await calling('Tom Okafor');
+  await expect(screen.text('Priya Raman: Rebooked')).toBeVisible();
   await setOffline(true);
   await screen.button('Interested').click();
   await sheet.button('Save contact').click();

@@ -57,7 +57,6 @@ export default function TodayScreen(): ReactElement {
       detail={
         selectedId ? (
           <CallStep
-            key={selectedId}
             memberId={selectedId}
             call={hasLoaded ? (calls[position] ?? null) : undefined}
             location={location}

@@ -8,6 +8,7 @@ import { Inline, Stack } from '@/components/ui/stack';
 import { Table, type Column } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
+import { useIsWide } from '@/hooks/use-is-wide';
 import { useNow } from '@/hooks/use-now';
 import { useOpenPath } from '@/hooks/use-open-path';
 import { chooseLocation } from '@/src/store/location';
@@ -37,6 +38,7 @@ export function PortfolioTable({
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
+  const isWide = useIsWide();
   const openPath = useOpenPath();
 
   const count = (
@@ -56,14 +58,16 @@ export function PortfolioTable({
     count('contacts', 'contacts'),
     {
       title: t('dashboard.columns.sales'),
-      width: 116,
+      width: isWide ? 116 : 76,
+      isKey: true,
       sortBy: (line) => line.salesAmount,
       render: (line) => format.money(line.salesAmount, line.currency),
       onOpen: ({ id }) => openPath('/sales/goals', id),
     },
     {
       title: t('dashboard.columns.target'),
-      width: 180,
+      width: isWide ? 180 : 136,
+      isKey: true,
       sortBy: (line) => line.progress,
       render: ({ progress, today }) =>
         progress !== null && (

@@ -23,6 +23,7 @@ export function RecoveryTable({ nameTitle, lines, firstFigure, onOpen }: Props):
     ...figures.slice(figures.indexOf(firstFigure)).map((figure): Column<RecoveryLine> => ({
       title: t(`recoveries.figures.${figure}`),
       width: 78,
+      isKey: figure === 'cameBack',
       sortBy: (line) => line[figure],
       render: (line) => format.number(line[figure]),
       onOpen: (line) => onOpen(line, figure),
@@ -30,6 +31,7 @@ export function RecoveryTable({ nameTitle, lines, firstFigure, onOpen }: Props):
     {
       title: t('recoveries.rate_column'),
       width: 52,
+      isKey: true,
       sortBy: (line) => line.rate,
       render: ({ rate }) => rate !== null && format.percent(rate),
     },

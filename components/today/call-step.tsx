@@ -40,11 +40,12 @@ function OneCall({
   const query = useRead(getMember, { id: memberId });
   const logs = usePages(listContactLogs, { memberId });
   const [method, setMethod] = useState<ContactMethod>('call');
+  const lastNote = call?.lastOutcome && logs.data?.find(({ voidedAt }) => !voidedAt)?.note;
   const notice =
     call === null ? (
       <Banner tone="warning" icon="information-circle" message={t('today.calls.gone')} />
     ) : (
-      call && <Banner {...REASON_LOOKS[call.reason]} message={whyCall(call)} />
+      call && <Banner {...REASON_LOOKS[call.reason]} message={whyCall(call)} detail={lastNote && `“${lastNote}”`} />
     );
   return (
     <Loaded query={{ ...query, data: query.data ?? call ?? undefined }} isInset>

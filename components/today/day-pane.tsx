@@ -2,12 +2,14 @@ import { confirmMustRead } from '@bellwether/contract/chat/routes';
 import { pathToMessage } from '@bellwether/contract/chat/rules';
 import type { FoundMessage } from '@bellwether/contract/chat/schemas';
 import type { Location } from '@bellwether/contract/locations/schemas';
+import type { Shift } from '@bellwether/contract/schedule/schemas';
 import type { Today } from '@bellwether/contract/today/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConcernRow } from '@/components/attention/concern-row';
 import { gistOf } from '@/components/chat/chat-words';
 import { ShiftCard } from '@/components/schedule/week/shift-card';
+import { ShiftSheet } from '@/components/schedule/week/shift-sheet';
 import { TaskRow } from '@/components/tasks/task-row';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -19,10 +21,20 @@ import { Text } from '@/components/ui/text';
 import { WriteButton } from '@/components/ui/write-button';
 import type { Day } from '@/hooks/use-day';
 import { useCan } from '@/hooks/use-me';
-import { useNavigation } from '@/hooks/use-navigation';
 import { useOpenPath } from '@/hooks/use-open-path';
 import { useScheduleWords } from '@/hooks/use-schedule-words';
+import { useSheet } from '@/hooks/use-sheet';
 import { CallsSection, type CallChoice } from './calls-section';
+
+function OwnShift({ shift }: { shift: Shift }): ReactElement {
+  const sheet = useSheet();
+  return (
+    <>
+      <ShiftCard shift={shift} onPress={sheet.open} />
+      {sheet.isOpen && <ShiftSheet shift={shift} onClose={sheet.close} />}
+    </>
+  );
+}
 
 function MustRead({ message }: { message: FoundMessage }): ReactElement {
   const { t } = useTranslation();
@@ -48,15 +60,10 @@ function MustRead({ message }: { message: FoundMessage }): ReactElement {
 
 function Duties({ shifts, mustReads, approvals, tasks }: Today): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <>
       {shifts.map((shift) => (
-        <ShiftCard
-          key={shift.id}
-          shift={shift}
-          onPress={() => navigation.navigate('Schedule', { day: shift.day })}
-        />
+        <OwnShift key={shift.id} shift={shift} />
       ))}
       {mustReads.length > 0 && (
         <Section title={t('today.must_reads')}>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsWide } from '@/hooks/use-is-wide';
 import { color, size, space } from '@/src/theme';
 import { Button } from './button';
 import { Card } from './card';
@@ -18,6 +19,8 @@ export interface Column<Line> {
   title: string;
   /** Its least width. Spare room is shared in proportion. */
   width: number;
+  /** Stands first on a phone, where the rest have to be scrolled to. */
+  isKey?: boolean;
   sortBy: (line: Line) => SortKey;
   render: (line: Line) => ReactNode;
   /** Opens the list behind one of its figures. */
@@ -44,7 +47,7 @@ function compare(first: SortKey, second: SortKey): number {
 /** Sorts by any column. The names stay in view while a narrow screen scrolls the figures. */
 export function Table<Line extends { id: string; name: string }>({
   nameTitle,
-  columns,
+  columns: allColumns,
   rows,
   footer = [],
   onOpen,
@@ -54,6 +57,8 @@ export function Table<Line extends { id: string; name: string }>({
   const lineHeight = { height: ROW_HEIGHT * useWindowDimensions().fontScale };
   const [sort, setSort] = useState({ column: BY_NAME, direction: 1 });
   const [shown, setShown] = useState(PAGE_SIZE);
+  const isWide = useIsWide();
+  const columns = isWide ? allColumns : [...allColumns.filter(({ isKey }) => isKey), ...allColumns.filter(({ isKey }) => !isKey)];
   const keyOf = columns[sort.column]?.sortBy ?? ((line: Line): SortKey => line.name);
   const lines = [...rows]
     .sort((first, second) => sort.direction * compare(keyOf(first), keyOf(second)))
@@ -135,6 +140,7 @@ export function Table<Line extends { id: string; name: string }>({
           ))}
         </ScrollView>
       </Card>
+      {!isWide && columns[0]?.isKey && <Text variant="detail">{t('common.more_columns')}</Text>}
       {rows.length > shown && (
         <Button kind="quiet" label={t('common.show_more')} onPress={() => setShown(shown * 2)} />
       )}
