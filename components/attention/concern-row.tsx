@@ -16,6 +16,7 @@ const ICONS: Record<ConcernKind, IconName> = {
   open_shifts: 'hand-left',
   never_contacted: 'call',
   goals_behind: 'flag',
+  sick_calls: 'medkit',
   time_off: 'airplane',
   coverage: 'swap-horizontal',
   access_requests: 'person-add',

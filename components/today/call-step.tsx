@@ -45,7 +45,9 @@ function OneCall({
     call === null ? (
       <Banner tone="warning" icon="information-circle" message={t('today.calls.gone')} />
     ) : (
-      call && <Banner {...REASON_LOOKS[call.reason]} message={whyCall(call)} detail={lastNote && `“${lastNote}”`} />
+      call && (
+        <Banner {...REASON_LOOKS[call.reason]} message={whyCall(call)} detail={lastNote && `“${lastNote}”`} />
+      )
     );
   return (
     <Loaded query={{ ...query, data: query.data ?? call ?? undefined }} isInset>

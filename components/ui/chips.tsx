@@ -48,8 +48,12 @@ export function ChipTabs<Value extends string>({
 }: ChipTabsProps<Value>): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
-  const [ends, setEnds] = useState<Record<string, number>>({});
-  const overhang = width && (ends[value] ?? 0) + size.touch - width;
+  // Widths and not positions, since a browser reports no layout for a chip that only moves.
+  const [widths, setWidths] = useState<Record<string, number>>({});
+  const end = options
+    .slice(0, options.findIndex((option) => option.value === value) + 1)
+    .reduce<number>((sum, option) => sum + space.tight + (widths[option.value] ?? 0), space.tight);
+  const overhang = width && end + size.touch - width;
   useEffect(() => scroller.current?.scrollTo({ x: Math.max(overhang, 0), animated: false }), [overhang]);
 
   return (
@@ -67,7 +71,7 @@ export function ChipTabs<Value extends string>({
           key={option.value}
           role="tab"
           onLayout={({ nativeEvent: { layout } }) =>
-            setEnds((known) => ({ ...known, [option.value]: layout.x + layout.width }))
+            setWidths((known) => ({ ...known, [option.value]: layout.width }))
           }
           label={option.label}
           aria-selected={option.value === value}

@@ -58,7 +58,9 @@ export function Table<Line extends { id: string; name: string }>({
   const [sort, setSort] = useState({ column: BY_NAME, direction: 1 });
   const [shown, setShown] = useState(PAGE_SIZE);
   const isWide = useIsWide();
-  const columns = isWide ? allColumns : [...allColumns.filter(({ isKey }) => isKey), ...allColumns.filter(({ isKey }) => !isKey)];
+  const columns = isWide
+    ? allColumns
+    : [...allColumns.filter(({ isKey }) => isKey), ...allColumns.filter(({ isKey }) => !isKey)];
   const keyOf = columns[sort.column]?.sortBy ?? ((line: Line): SortKey => line.name);
   const lines = [...rows]
     .sort((first, second) => sort.direction * compare(keyOf(first), keyOf(second)))

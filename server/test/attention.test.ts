@@ -4,7 +4,9 @@ import { listConcerns } from '@bellwether/contract/attention/routes';
 import { createGoal } from '@bellwether/contract/goals/routes';
 import { listMembers } from '@bellwether/contract/members/routes';
 import { updateNotificationSettings } from '@bellwether/contract/notifications/routes';
+import { claimCoverage, requestCoverage } from '@bellwether/contract/schedule/request-routes';
 import { createItem } from '@bellwether/contract/supplies/routes';
+import { getToday } from '@bellwether/contract/today/routes';
 import { describe, expect, vi } from 'vitest';
 import { sendMondayMail } from '../src/features/attention/send-monday-mail';
 import { newAgreement } from './route-cases/agreements';
@@ -57,6 +59,17 @@ describe('needs attention', () => {
     expect(await concernsOf(manager)).toEqual({ open_shifts: 1, time_off: 1 });
     server.clock.set('2027-01-25T22:01:00Z');
     expect(await concernsOf(manager)).toEqual({ time_off: 1 });
+  });
+
+  test('takes in a sick call at once, as Today does, until someone claims it', async ({ company }) => {
+    const { manager, desk, colleague } = company;
+    const shift = await addShift(company, { assigneeId: desk.id });
+    const { id } = await desk.call(requestCoverage, { shiftId: shift.id, isSickCall: true });
+    expect(await concernsOf(manager)).toEqual({ sick_calls: 1 });
+    expect((await manager.call(getToday)).approvals).toMatchObject([{ kind: 'sick_calls', count: 1 }]);
+    await colleague.call(claimCoverage, { id });
+    expect(await concernsOf(manager)).toEqual({});
+    expect((await manager.call(getToday)).approvals).toMatchObject([{ kind: 'coverage', count: 1 }]);
   });
 
   test('holds only what each may see', async ({ company }) => {

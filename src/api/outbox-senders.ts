@@ -2,7 +2,7 @@ import { sendMessage } from '@bellwether/contract/chat/events';
 import type { Message, NewMessage } from '@bellwether/contract/chat/schemas';
 import { logContact } from '@bellwether/contract/members/routes';
 import type { NewContactLog } from '@bellwether/contract/members/schemas';
-import { notifyManager, type QueryClient } from '@tanstack/react-query';
+import { notifyManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 import type { Services } from '@/src/services/services';
 import { refreshQueries } from './refresh-queries';
 import { receiveMessage } from './transcripts';
@@ -25,6 +25,8 @@ export const outboxSenders = {
     const hasWaited = Date.now() - Date.parse(log.createdAt) > PROMPTLY_MS;
     await api.call(logContact, { ...log, createdAt: hasWaited ? log.createdAt : undefined });
     await refreshQueries(queryClient, { topics: ['contact_log'] });
+    // Screens that couldn't fetch it would offer the call again, so it stays pending. Sending twice is harmless.
+    if (!onlineManager.isOnline()) throw new Error('Went offline before the saved log could be shown');
   },
   async message(
     { realtime, queryClient }: Delivery,

@@ -5,6 +5,7 @@ const PATHS: Record<ConcernKind, string> = {
   open_shifts: '/schedule',
   never_contacted: '/sales/never_contacted',
   goals_behind: '/sales/goals',
+  sick_calls: '/schedule/requests',
   time_off: '/schedule/requests',
   coverage: '/schedule/requests',
   access_requests: '/admin/access-requests',

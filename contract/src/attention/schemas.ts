@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { Day, Id } from '../primitives';
 
 export const ApprovalKind = z.enum([
+  'sick_calls',
   'time_off',
   'coverage',
   'access_requests',

@@ -13,7 +13,12 @@ import { countExpiringTraining, countWaitingCompletions } from '../education';
 import { countGoalsBehind } from '../goals';
 import type { StoredLocation } from '../locations';
 import { countNeverContacted } from '../members';
-import { countClaimedCoverage, countOpenShifts, countWaitingTimeOff } from '../schedule';
+import {
+  countClaimedCoverage,
+  countOpenShifts,
+  countUnclaimedSickCalls,
+  countWaitingTimeOff,
+} from '../schedule';
 import { countNewStudioRequests } from '../studio-requests';
 import { countLowStock } from '../supplies';
 import { gather, type Finder, type Viewer } from './gather';
@@ -24,6 +29,10 @@ const OPEN_SHIFTS_AHEAD_MS = 48 * HOUR_MS;
 type QueueFinder = Finder<ConcernPlace & { oldestAt: string }>;
 
 const APPROVALS: Record<ApprovalKind, QueueFinder> = {
+  sick_calls: {
+    access: 'schedule.approve',
+    find: (scope, { locationIds }) => countUnclaimedSickCalls(scope, locationIds),
+  },
   time_off: {
     access: 'schedule.approve',
     find: (scope, { locationIds, viewer }) => countWaitingTimeOff(scope, locationIds, viewer),
@@ -59,6 +68,7 @@ function onceOld({ access, find }: QueueFinder): Finder {
 
 /** The most pressing first. */
 const CONCERNS: Record<ConcernKind, Finder> = {
+  sick_calls: APPROVALS.sick_calls,
   failing_sources: {
     access: 'sources.import',
     find: async (_scope, { locations }) =>

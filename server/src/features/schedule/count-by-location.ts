@@ -1,7 +1,7 @@
 import { shiftDay } from '@bellwether/contract/days';
 import type { Rights } from '@bellwether/contract/permissions';
 import { mayDecideTimeOff } from '@bellwether/contract/schedule/rules';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Scope } from '../../core/runtime';
 
 // Each gives a row for every one of the locations that has any.
@@ -29,13 +29,25 @@ export async function countWaitingTimeOff(
   return rows;
 }
 
-export async function countClaimedCoverage({ db, now }: Scope, locationIds: string[]): Promise<Queue[]> {
+async function countCoverage(
+  { db, now }: Scope,
+  locationIds: string[],
+  which: Expression<boolean>,
+): Promise<Queue[]> {
   const { rows } = await sql<Queue>`
     select location_id, count(*), min(created_at) as oldest_at from coverage_requests
-    where location_id = any(${locationIds}) and is_undecided and state = 'claimed'
+    where location_id = any(${locationIds}) and is_undecided and ${which}
       and (select shifts.end from shifts where id = shift_id) > ${now}
     group by location_id`.execute(db);
   return rows;
+}
+
+export function countClaimedCoverage(scope: Scope, locationIds: string[]): Promise<Queue[]> {
+  return countCoverage(scope, locationIds, sql`state = 'claimed'`);
+}
+
+export function countUnclaimedSickCalls(scope: Scope, locationIds: string[]): Promise<Queue[]> {
+  return countCoverage(scope, locationIds, sql`state = 'open' and is_sick_call`);
 }
 
 /** The open shifts that haven't ended and start by then, with the day of the first. */

@@ -4,7 +4,12 @@ import { releasePerson } from './release-shifts';
 import { endpoints } from './routes';
 import { watchCoverage } from './watch-coverage';
 
-export { countClaimedCoverage, countOpenShifts, countWaitingTimeOff } from './count-by-location';
+export {
+  countClaimedCoverage,
+  countOpenShifts,
+  countUnclaimedSickCalls,
+  countWaitingTimeOff,
+} from './count-by-location';
 export { loadDayShifts } from './queries';
 
 export const schedule: Feature = {
