@@ -1,9 +1,11 @@
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { subtle } from 'node:crypto';
+import { LruMap } from 'toad-cache';
 import { after, MINUTE_MS } from '../calendar';
 import { signedOut } from '../refusal';
 
 const LIFETIME_MS = 15 * MINUTE_MS;
+const REMEMBERED_TOKENS = 5000;
 
 export interface TokenClaims {
   sessionId: string;
@@ -21,6 +23,21 @@ export async function createAccessTokens(secret: string): Promise<AccessTokens> 
     'sign',
     'verify',
   ]);
+  // A signature that held once always holds, and checking one takes a trip to the thread pool.
+  const genuine = new LruMap<TokenClaims>(REMEMBERED_TOKENS);
+
+  async function checkSignature(token: string, now: Date): Promise<TokenClaims> {
+    try {
+      const { payload } = await jwtVerify<{ sid: string; exp: number }>(token, key, {
+        algorithms: ['HS256'],
+        currentDate: now,
+      });
+      return { sessionId: payload.sid, expiresAt: new Date(payload.exp * 1000) };
+    } catch (error) {
+      throw error instanceof errors.JOSEError ? signedOut() : error;
+    }
+  }
+
   return {
     issue: (sessionId, now) =>
       new SignJWT({ sid: sessionId })
@@ -29,15 +46,10 @@ export async function createAccessTokens(secret: string): Promise<AccessTokens> 
         .setExpirationTime(after(now, LIFETIME_MS))
         .sign(key),
     async verify(token, now) {
-      try {
-        const { payload } = await jwtVerify<{ sid: string; exp: number }>(token, key, {
-          algorithms: ['HS256'],
-          currentDate: now,
-        });
-        return { sessionId: payload.sid, expiresAt: new Date(payload.exp * 1000) };
-      } catch (error) {
-        throw error instanceof errors.JOSEError ? signedOut() : error;
-      }
+      const claims = genuine.get(token) ?? (await checkSignature(token, now));
+      if (claims.expiresAt <= now) throw signedOut();
+      genuine.set(token, claims);
+      return claims;
     },
   };
 }

@@ -4,6 +4,8 @@ import type { Db } from '../database/open-database';
 
 type SessionHolder = Rights & { id: string; name: string; sessionId: string };
 
+const NO_RIGHTS: Rights = { isAdmin: false, grants: [] };
+
 function rightsOf(userId: unknown): RawBuilder<Rights> {
   return sql<Rights>`
     select coalesce(bool_or(role = 'admin'), false) as is_admin,
@@ -28,7 +30,16 @@ export async function findSessionHolder(db: Db, sessionId: string): Promise<Sess
 /** Someone else's rights, such as an assignee's. */
 export async function loadRights(db: Db, userId: string): Promise<Rights> {
   const { rows } = await rightsOf(userId).execute(db);
-  return rows[0] ?? { isAdmin: false, grants: [] };
+  return rows[0] ?? NO_RIGHTS;
+}
+
+/** Resolves to a lookup of these people's rights. */
+export async function loadRightsOfEach(db: Db, userIds: string[]): Promise<(userId: string) => Rights> {
+  const { rows } = await sql<Rights & { id: string }>`
+    select * from unnest(${userIds}::uuid[]) asked(id), lateral (${rightsOf(sql.ref('asked.id'))}) rights`.execute(
+    db,
+  );
+  return (userId) => rows.find(({ id }) => id === userId) ?? NO_RIGHTS;
 }
 
 /** Who holds a permission at a location. Admins hold them all, but most news isn't for them. */

@@ -1,6 +1,7 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { SetupError } from '../../config';
+import { camelCaseNames } from './camel-case-names';
 import { connectTo } from './connections';
 import { ForgivingPool } from './forgiving-pool';
 import type { DB } from './generated-types';
@@ -38,7 +39,7 @@ export async function openDatabase(
   const backgroundPool = addPool({ max: 5 }, ForgivingPool);
   const db = new Kysely<DB>({
     dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [camelCaseNames],
   });
 
   await pool.query('select').catch((error: NodeJS.ErrnoException) => {

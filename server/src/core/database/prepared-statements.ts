@@ -1,8 +1,13 @@
-import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import { sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
+import { camelCaseNames } from './camel-case-names';
 
 const MAX_STATEMENTS = 1000;
 const MAX_PARAMETERS = 40;
+const PLAN_AFRESH = '/* plan afresh */';
+
+/** Put it anywhere in a statement whose best plan depends on its values. */
+export const planAfresh = sql.raw(PLAN_AFRESH);
 
 /**
  * Names each statement, so that PostgreSQL parses and plans it once per connection. Bulk statements,
@@ -11,9 +16,9 @@ const MAX_PARAMETERS = 40;
 export function withPreparedStatements(pool: pg.Pool): PostgresPool {
   const names = new Map<string, string>();
 
-  function nameOf(text: string, values: unknown[]): string | undefined {
-    if (values.length === 0 || values.length > MAX_PARAMETERS) return undefined;
-    if (!names.has(text) && names.size < MAX_STATEMENTS) names.set(text, `statement_${names.size}`);
+  function newName(text: string, values: unknown[]): string | undefined {
+    if (values.length === 0 || values.length > MAX_PARAMETERS || text.includes(PLAN_AFRESH)) return undefined;
+    if (names.size < MAX_STATEMENTS) names.set(text, `statement_${names.size}`);
     return names.get(text);
   }
 
@@ -21,8 +26,11 @@ export function withPreparedStatements(pool: pg.Pool): PostgresPool {
     end: () => pool.end(),
     async connect() {
       const client = await pool.connect();
-      const query = (text: string, values: unknown[]): unknown =>
-        client.query({ name: nameOf(text, values), text, values });
+      async function query(text: string, values: unknown[]): Promise<unknown> {
+        const name = names.get(text) ?? newName(text, values);
+        const result = await client.query({ name, text, rowMode: 'array' }, values);
+        return { command: result.command, rowCount: result.rowCount, rows: camelCaseNames.rowsOf(result) };
+      }
       return { query, release: client.release } as PostgresPoolClient;
     },
   };

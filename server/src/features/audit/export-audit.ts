@@ -35,12 +35,12 @@ export async function* auditAsRows(
   reading: Reading,
   filter: AuditFilter,
   language: Language,
-): AsyncGenerator<CsvRow> {
-  yield COLUMNS.map((column) => word(language, `exports.audit.${column}`));
+): AsyncGenerator<CsvRow[]> {
+  yield [COLUMNS.map((column) => word(language, `exports.audit.${column}`))];
   let cursor: string | null | undefined;
   while (cursor !== null) {
     const page: Page<AuditLog> = await listAudit(reading, { ...filter, limit: BATCH, cursor });
-    yield* page.items.map((entry) => toRow(entry, language));
+    yield page.items.map((entry) => toRow(entry, language));
     cursor = page.nextCursor;
   }
 }

@@ -5,6 +5,7 @@ import { locationsWith } from '../../core/access/rights';
 import { instantAt } from '../../core/calendar';
 import { anyOf } from '../../core/database/expressions';
 import { fetchPage } from '../../core/database/paging';
+import { planAfresh } from '../../core/database/prepared-statements';
 import type { Reading, Scope } from '../../core/runtime';
 import { loadLocation } from '../locations';
 
@@ -23,13 +24,16 @@ async function withNames({ db }: Scope, entries: StoredEntry[]): Promise<AuditLo
     .unionAll(db.selectFrom('locations').select(['id', 'name']).where('id', '=', ids))
     .unionAll(db.selectFrom('members').select(['id', 'name']).where('id', '=', ids))
     .execute();
-  return entries.map((entry) => {
-    const own = new Set(idsIn(entry));
-    return {
-      ...entry,
-      names: Object.fromEntries(named.filter(({ id }) => own.has(id)).map(({ id, name }) => [id, name])),
-    };
-  });
+  const nameOf = new Map(named.map(({ id, name }) => [id, name]));
+  return entries.map((entry) => ({
+    ...entry,
+    names: Object.fromEntries(
+      idsIn(entry).flatMap((id) => {
+        const name = nameOf.get(id);
+        return name === undefined ? [] : [[id, name]];
+      }),
+    ),
+  }));
 }
 
 export async function listAudit(
@@ -41,6 +45,7 @@ export async function listAudit(
     .selectFrom('auditLog')
     .selectAll()
     .where((row) => row.and({ locationId, userId, action: action || undefined }))
+    .modifyFront(planAfresh)
     .$castTo<StoredEntry>();
   if (!actor.isAdmin && !locationId)
     query = query.where('locationId', 'in', locationsWith(actor, 'audit.view'));

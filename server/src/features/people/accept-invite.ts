@@ -7,7 +7,7 @@ import { hashCode } from '../../core/secret-codes';
 import type { Exchange } from '../../core/serve';
 import { transact } from '../../core/transact';
 import { endSessionsOf, hashNewPassword, startSession } from '../auth';
-import { isInviteLive } from './access';
+import { keepLiveInvites } from './access';
 import { addInvitedMemberships } from './add-membership';
 
 type InviteRow = Selectable<DB['invites']>;
@@ -23,11 +23,7 @@ async function lockLiveInvites(scope: Scope, codeHash: string): Promise<InviteRo
     .orderBy('createdAt', 'desc')
     .forUpdate()
     .execute();
-  const live: InviteRow[] = [];
-  for (const invite of pending) {
-    if (await isInviteLive(scope, invite)) live.push(invite);
-  }
-  return live;
+  return keepLiveInvites(scope, pending);
 }
 
 async function openAccount(

@@ -1,7 +1,7 @@
 import { mayManage, rolesUpToOwn } from '@bellwether/contract/people/rules';
 import { can, type Permission, type Rights, type Role } from '@bellwether/contract/permissions';
 import type { Selectable } from 'kysely';
-import { loadRights } from '../../core/access/rights';
+import { loadRights, loadRightsOfEach } from '../../core/access/rights';
 import { lockByName } from '../../core/database/expressions';
 import type { DB } from '../../core/database/generated-types';
 import { conflict, forbidden, notFound, Refusal } from '../../core/refusal';
@@ -23,20 +23,22 @@ export function placesOf({ role, locationIds }: InvitedPlaces): Place[] {
   return (role === 'admin' ? [null] : locationIds).map((locationId) => ({ role, locationId }));
 }
 
+type RoleDefaults = Pick<Selectable<DB['roleDefaults']>, 'role' | 'permissions'>[];
+
+function loadDefaults({ db }: Scope): Promise<RoleDefaults> {
+  return db.selectFrom('roleDefaults').select(['role', 'permissions']).execute();
+}
+
 /** Nobody gives a role above their own, or one that holds more than they do. */
-async function mayGive({ db }: Scope, giver: Rights, { role, locationId }: Place): Promise<boolean> {
+function mayGive(defaults: RoleDefaults, giver: Rights, { role, locationId }: Place): boolean {
   if (giver.isAdmin) return true;
   if (!locationId || !rolesUpToOwn(giver, locationId).includes(role)) return false;
-  const { permissions } = await db
-    .selectFrom('roleDefaults')
-    .select('permissions')
-    .where('role', '=', role)
-    .executeTakeFirstOrThrow();
-  return permissions.every((permission) => can(giver, permission as Permission, locationId));
+  const given = defaults.find((each) => each.role === role);
+  return given?.permissions.every((permission) => can(giver, permission as Permission, locationId)) ?? false;
 }
 
 export async function requireMayGive(reading: Reading, place: Place): Promise<void> {
-  if (!(await mayGive(reading, reading.actor, place))) throw grantsTooMuch();
+  if (!mayGive(await loadDefaults(reading), reading.actor, place)) throw grantsTooMuch();
 }
 
 export function mayManageInvite(rights: Rights, invite: InvitedPlaces): boolean {
@@ -45,12 +47,23 @@ export function mayManageInvite(rights: Rights, invite: InvitedPlaces): boolean 
 }
 
 /** An invite dies when it expires, or when its sender loses the right to send it. */
-export async function isInviteLive(scope: Scope, invite: Selectable<DB['invites']>): Promise<boolean> {
-  if (invite.state !== 'pending' || new Date(invite.expiresAt) <= scope.now) return false;
-  if (!invite.invitedBy) return true;
-  const sender = await loadRights(scope.db, invite.invitedBy);
-  for (const place of placesOf(invite)) if (!(await mayGive(scope, sender, place))) return false;
-  return mayManageInvite(sender, invite);
+export async function keepLiveInvites(
+  scope: Scope,
+  invites: Selectable<DB['invites']>[],
+): Promise<Selectable<DB['invites']>[]> {
+  const defaults = await loadDefaults(scope);
+  const rightsOf = await loadRightsOfEach(
+    scope.db,
+    invites.flatMap(({ invitedBy }) => invitedBy ?? []),
+  );
+  return invites.filter((invite) => {
+    if (invite.state !== 'pending' || new Date(invite.expiresAt) <= scope.now) return false;
+    if (!invite.invitedBy) return true;
+    const sender = rightsOf(invite.invitedBy);
+    return (
+      placesOf(invite).every((place) => mayGive(defaults, sender, place)) && mayManageInvite(sender, invite)
+    );
+  });
 }
 
 export async function lockMembershipFor(

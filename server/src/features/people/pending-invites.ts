@@ -8,7 +8,7 @@ import type { DB } from '../../core/database/generated-types';
 import { fetchPage } from '../../core/database/paging';
 import { forbidden, notFound } from '../../core/refusal';
 import type { Reading, Work } from '../../core/runtime';
-import { isInviteLive, mayManageInvite, placesOf, requireMayGive } from './access';
+import { keepLiveInvites, mayManageInvite, placesOf, requireMayGive } from './access';
 import { INVITE_LIFETIME_MS, mailInvite } from './mail-invite';
 
 export async function listInvites(
@@ -23,12 +23,8 @@ export async function listInvites(
       .where(sql<boolean>`location_ids <> '{}' and location_ids <@ ${locationsWith(actor, 'team.manage')}`);
   if (search) query = query.where(matchesSearch('email', search));
   const page = await fetchPage(query, paging, ['createdAt', 'id'], 'desc');
-  return {
-    ...page,
-    items: await Promise.all(
-      page.items.map(async (invite) => ({ ...invite, isLive: await isInviteLive(reading, invite) })),
-    ),
-  };
+  const live = await keepLiveInvites(reading, page.items);
+  return { ...page, items: page.items.map((invite) => ({ ...invite, isLive: live.includes(invite) })) };
 }
 
 async function lockPendingInvite({ db, actor }: Work, id: string): Promise<Selectable<DB['invites']>> {

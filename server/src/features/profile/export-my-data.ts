@@ -1,6 +1,7 @@
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import { sql } from 'kysely';
+import { Readable } from 'node:stream';
 import type { Reading } from '../../core/runtime';
 import { loadUser } from '../auth';
 
@@ -14,20 +15,33 @@ function forExport(field: string, value: unknown): unknown {
   return type === 'Buffer' && data ? Buffer.from(data).toString('base64') : value;
 }
 
-export async function exportMyData(reading: Reading, reply: FastifyReply): Promise<FastifyReply> {
+async function* sectionsOf(reading: Reading): AsyncGenerator<[name: string, content: unknown]> {
   const { db, actor, runtime } = reading;
-  const data: Record<string, unknown> = { profile: await loadUser(reading, actor.id) };
+  yield ['profile', await loadUser(reading, actor.id)];
   for (const { userColumns = {}, exportAssigned } of runtime.features) {
     for (const column of Object.keys(userColumns).filter((name) => OWNING_COLUMN.test(name))) {
       const table = column.replace(OWNING_COLUMN, '');
-      data[table] = (
-        await sql`select * from ${sql.table(table)} where ${sql.ref(column)} = ${actor.id}`.execute(db)
-      ).rows;
+      const { rows } =
+        await sql`select * from ${sql.table(table)} where ${sql.ref(column)} = ${actor.id}`.execute(db);
+      yield [table, rows];
     }
-    Object.assign(data, await exportAssigned?.(reading));
+    yield* Object.entries((await exportAssigned?.(reading)) ?? {});
   }
+}
+
+/** One JSON object, sent a section at a time. */
+async function* asJson(reading: Reading): AsyncGenerator<string> {
+  let opening = '{';
+  for await (const [name, content] of sectionsOf(reading)) {
+    yield `${opening}\n"${name}": ${JSON.stringify(content, forExport, 2)}`;
+    opening = ',';
+  }
+  yield '\n}';
+}
+
+export async function exportMyData(reading: Reading, reply: FastifyReply): Promise<FastifyReply> {
   return reply
     .type('application/json')
     .header('content-disposition', contentDisposition('bellwether-my-data.json'))
-    .send(JSON.stringify(data, forExport, 2));
+    .send(Readable.from(asJson(reading)));
 }

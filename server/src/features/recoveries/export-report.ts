@@ -17,14 +17,14 @@ const FIGURE_COLUMNS = [
 ] as const;
 const DUES_COLUMNS = ['currency', 'monthlyDues', 'otherDues'] as const;
 
-export function reportAsRows(report: RecoveryReport, language: Language): CsvRow[] {
+export function reportAsRows(report: Omit<RecoveryReport, 'trend'>, language: Language): CsvRow[] {
   const heading = (key: string): string => word(language, `exports.recoveries.${key}`);
 
   /** Dues in a further currency take a further row. */
   function rowsOf(group: string, name: string, line: RecoveryFigures): CsvRow[] {
     const figures = FIGURE_COLUMNS.map((column) => line[column] && Number(line[column].toFixed(3)));
     return (line.dues.length > 0 ? line.dues : [null]).map((dues, index) => [
-      heading(group),
+      group,
       name,
       ...figures.map((figure) => (index === 0 ? figure : null)),
       ...DUES_COLUMNS.map((column) => dues?.[column] ?? null),
@@ -33,9 +33,10 @@ export function reportAsRows(report: RecoveryReport, language: Language): CsvRow
 
   return [
     ['group', 'name', ...FIGURE_COLUMNS, ...DUES_COLUMNS].map(heading),
-    ...(['byLocation', 'byStaff'] as const).flatMap((group) =>
-      report[group].flatMap((line) => rowsOf(group, line.name, line)),
-    ),
-    ...rowsOf('total', '', report),
+    ...(['byLocation', 'byStaff'] as const).flatMap((group) => {
+      const title = heading(group);
+      return report[group].flatMap((line) => rowsOf(title, line.name, line));
+    }),
+    ...rowsOf(heading('total'), '', report),
   ];
 }

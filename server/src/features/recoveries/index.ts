@@ -4,7 +4,8 @@ import type { Feature } from '../../core/runtime';
 import { serve } from '../../core/serve';
 import { reportAsRows } from './export-report';
 import { listLapses } from './list-lapses';
-import { loadReport } from './load-report';
+import { loadMonth, loadReport } from './load-report';
+import { loadReportPeriod } from './report-period';
 
 export { tallyLapses } from './load-report';
 
@@ -13,7 +14,7 @@ export const recoveries: Feature = {
     serve(routes.getRecoveries, loadReport),
     serve(routes.listLapses, listLapses),
     serve(routes.exportRecoveries, async (reading, query, { reply, language }) => {
-      const report = await loadReport(reading, query);
+      const report = await loadMonth(reading, await loadReportPeriod(reading, query));
       return sendCsv(reply, `recoveries-${report.month}.csv`, reportAsRows(report, language));
     }),
   ],

@@ -4,7 +4,7 @@ import type { RecoveryFigures, RecoveryLine, RecoveryReport } from '@bellwether/
 import { sql } from 'kysely';
 import type { Reading, Scope } from '../../core/runtime';
 import { monthlyDues, sumsOfDues } from '../members';
-import { loadReportPeriod } from './report-period';
+import { loadReportPeriod, type ReportPeriod } from './report-period';
 import { countsOfFigures, FIGURES, selectLapses, type Period } from './select-lapses';
 
 const TREND_MONTHS = 6;
@@ -78,16 +78,23 @@ async function loadTrend({ db }: Scope, period: Period): Promise<RecoveryReport[
   return rows;
 }
 
-export async function loadReport(reading: Reading, query: ReportQuery): Promise<RecoveryReport> {
-  const { month, locations, ...period } = await loadReportPeriod(reading, query);
-  const [tallies, trend] = await Promise.all([tallyLapses(reading, period), loadTrend(reading, period)]);
+export async function loadMonth(
+  scope: Scope,
+  { month, locations, ...period }: ReportPeriod,
+): Promise<Omit<RecoveryReport, 'trend'>> {
+  const tallies = await tallyLapses(scope, period);
   return {
     ...withRates(tallies.get(null)),
     month,
-    trend,
     byLocation: locations.map(({ id, name }) => ({ ...withRates(tallies.get(id)), id, name })),
     byStaff: [...tallies.values()].flatMap(({ id, staffName, ...tally }): RecoveryLine[] =>
       id && staffName !== null ? [{ ...withRates(tally), id, name: staffName }] : [],
     ),
   };
+}
+
+export async function loadReport(reading: Reading, query: ReportQuery): Promise<RecoveryReport> {
+  const period = await loadReportPeriod(reading, query);
+  const [month, trend] = await Promise.all([loadMonth(reading, period), loadTrend(reading, period)]);
+  return { ...month, trend };
 }

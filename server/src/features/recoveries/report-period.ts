@@ -6,12 +6,17 @@ import { requireAccess } from '../../core/scope';
 import { currentMonthOf, loadAskedLocations, type StoredLocation } from '../locations';
 import type { Period } from './select-lapses';
 
+export interface ReportPeriod extends Period {
+  month: string;
+  locations: StoredLocation[];
+}
+
 /** The asked month at the asked locations, of those where the caller may see reports and has `permission`. */
 export async function loadReportPeriod(
   reading: Reading,
   query: ReportQuery,
   permission: Permission = 'reports.view',
-): Promise<Period & { month: string; locations: StoredLocation[] }> {
+): Promise<ReportPeriod> {
   const { actor } = reading;
   requireAccess(actor, permission, query.locationId);
   const locations = (await loadAskedLocations(reading, query.locationId)).filter(

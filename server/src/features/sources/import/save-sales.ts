@@ -2,6 +2,7 @@ import { monthOf } from '@bellwether/contract/days';
 import type { Warning } from '@bellwether/contract/sources/imports';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../../core/database/open-database';
+import { planAfresh } from '../../../core/database/prepared-statements';
 import type { Writing } from '../../../core/runtime';
 import { SALE_LAYOUT } from '../plan/batches';
 import type { SalesPlan } from '../plan/plan-types';
@@ -12,7 +13,8 @@ import { rowsIn } from './rows-in';
 import type { Saved, Saving } from './saving';
 
 function replacedBy({ saleIds, span }: SalesPlan): RawBuilder<boolean> {
-  if (saleIds) return sql`external_id in (select json_array_elements_text(${JSON.stringify(saleIds)}))`;
+  // PostgreSQL hashes a list that it sees when planning. A join could compare every pair if its statistics are stale.
+  if (saleIds) return sql`external_id = any(${saleIds}) ${planAfresh}`;
   if (!span) return sql`false`;
   const timeOf = ({ instant }: Edge): Date | null => (instant === null ? null : new Date(instant));
   // Times decide where both sides have them, and else whole days. A chain's zones can differ by a day.
@@ -29,7 +31,7 @@ export async function deleteSales(
   const { rows } = await sql<SalesDay>`
     with gone as (
       delete from sales
-      where location_id in (select location_id from source_locations where source_id = ${sourceId})
+      where location_id = any(array(select location_id from source_locations where source_id = ${sourceId}))
         and source_id = ${sourceId} and ${which}
       returning location_id, sold_on
     )
