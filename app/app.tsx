@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { LayerHost } from '@/components/ui/layer';
 import { Toasts } from '@/components/ui/toasts';
 import { ServicesContext } from '@/hooks/use-services';
 import type { Services } from '@/src/services/services';
@@ -28,7 +29,9 @@ export function App({ services }: { services: Services }): ReactElement {
     <View style={styles.root}>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <ServicesContext value={services}>{isRestored && <Entrance />}</ServicesContext>
+          <ServicesContext value={services}>
+            <LayerHost>{isRestored && <Entrance />}</LayerHost>
+          </ServicesContext>
           <StatusBar style="light" />
           <Toasts />
         </KeyboardProvider>

@@ -21,7 +21,7 @@ export function useImageUri(url: string | null | undefined): string | undefined 
 }
 
 interface Download {
-  /** Downloads it in a browser, and opens the share sheet on a phone. */
+  /** Downloads it in a browser, and hands it to another app on a phone. */
   openFile: (file: { url: string; fileName: string }) => void;
   openExport: <R extends Route>(route: R, input: Input<R>, fileName: string) => void;
   isPending: boolean;

@@ -20,3 +20,9 @@ await render('icon', 1024, 0.64, BACKGROUND);
 await render('adaptive-icon', 1024, 0.46, CLEAR);
 await render('splash-icon', 512, 1, CLEAR);
 await render('favicon', 96, 0.84, BACKGROUND);
+
+// Android draws a notification's icon from its outline alone, and asks for it in white.
+await sharp(`${IMAGES}/mark.svg`, { density: 300 })
+  .resize(96)
+  .linear(0, 255)
+  .toFile(`${IMAGES}/notification-icon.png`);

@@ -54,6 +54,9 @@ export const size = {
   column: 820,
 } as const;
 
+/** Text follows the system's size up to WCAG's 200%. iOS goes on to 357%, where a title's word outgrows a phone. */
+export const MAX_FONT_SCALE = 2;
+
 export const typeScale = {
   title: { fontSize: 28, fontWeight: '700' },
   section: { fontSize: 20, fontWeight: '600' },

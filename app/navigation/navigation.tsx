@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useMe } from '@/hooks/use-me';
 import { useAllowedScreens } from '@/hooks/use-screens';
 import { color, ink } from '@/src/theme';
@@ -49,6 +50,8 @@ export function Navigation(): ReactElement {
         backBehavior="fullHistory"
         initialRouteName={allowed[0]?.name}
         screenOptions={{ headerShown: false }}
+        // Screens stay mounted, so a field on one that was left would keep the keyboard.
+        screenListeners={{ blur: () => Keyboard.dismiss() }}
         tabBar={(props) => <TabBar {...props} />}
       >
         {reachable.map((screen) => (

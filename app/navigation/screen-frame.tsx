@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from '@/components/shell/header';
+import { LayerHost } from '@/components/ui/layer';
 import { NoAccess } from '@/components/ui/loaded';
 import { Stack } from '@/components/ui/stack';
+import { useBackButton } from '@/hooks/use-back-button';
 import { OnScreenContext } from '@/hooks/use-is-on-screen';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useLinkedLocation } from '@/hooks/use-linked-location';
@@ -32,6 +34,7 @@ export function ScreenFrame({ screen }: { screen: NamedScreen }): ReactElement {
   const isFocused = useIsFocused();
   const isAllowed = useAllowedScreens().includes(screen);
   const goBack = useBack(screen);
+  useBackButton(isFocused ? goBack : undefined);
   useLinkedLocation();
   return (
     <OnScreenContext value={isFocused}>
@@ -42,10 +45,12 @@ export function ScreenFrame({ screen }: { screen: NamedScreen }): ReactElement {
           !isFocused && styles.behind,
         ]}
       >
-        <Header onBack={goBack} />
-        <Stack grow role="main">
-          {isAllowed ? <ScreenContent screen={screen} /> : <NoAccess />}
-        </Stack>
+        <LayerHost>
+          <Header onBack={goBack} />
+          <Stack grow role="main">
+            {isAllowed ? <ScreenContent screen={screen} /> : <NoAccess />}
+          </Stack>
+        </LayerHost>
       </View>
     </OnScreenContext>
   );

@@ -17,7 +17,7 @@ import { useSheet } from '@/hooks/use-sheet';
 import { useWrite } from '@/hooks/use-write';
 import { describeProblem } from '@/src/i18n';
 import { changeDraft, currentDraft, NO_DRAFT, useDraft, type Draft } from '@/src/store/drafts';
-import { color, ink, size, space, typeScale } from '@/src/theme';
+import { color, ink, MAX_FONT_SCALE, size, space, typeScale } from '@/src/theme';
 import { showFailure } from '@/src/utils/toast';
 
 interface Props {
@@ -101,6 +101,7 @@ export function Composer({ threadId, locationId, onSend }: Props): ReactElement 
           aria-invalid={issue !== undefined}
           placeholder={t('chat.message')}
           placeholderTextColor={ink.muted}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={body}
           onChangeText={(text) => change({ body: text })}
           onKeyPress={handleKeyPress}

@@ -90,6 +90,7 @@ export function MessageList({ thread, transcript, queued }: Props): ReactElement
         onStartReachedThreshold={1}
         onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         ListHeaderComponent={
           older.exist ? (
             <Button kind="quiet" label={t('chat.earlier')} isBusy={older.isLoading} onPress={older.load} />

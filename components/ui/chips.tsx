@@ -61,6 +61,7 @@ export function ChipTabs<Value extends string>({
       ref={scroller}
       onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}
       horizontal
+      keyboardShouldPersistTaps="handled"
       role="tablist"
       showsHorizontalScrollIndicator={false}
       style={styles.tabs}

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
-import { color, corner, ink, size, space, typeScale } from '@/src/theme';
+import { color, corner, ink, MAX_FONT_SCALE, size, space, typeScale } from '@/src/theme';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Inline } from './stack';
@@ -32,6 +32,7 @@ export function SearchBox({ label, onSearch }: Props): ReactElement {
         aria-label={label}
         placeholder={label}
         placeholderTextColor={ink.muted}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={text}
         onChangeText={setText}
         onFocus={() => setIsFocused(true)}

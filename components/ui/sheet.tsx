@@ -1,15 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from './keyboard';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsOnScreen } from '@/hooks/use-is-on-screen';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { color, corner, size, space } from '@/src/theme';
 import { IconButton } from './icon-button';
+import { KeyboardAvoidingView, ShrinkingScrollView } from './keyboard';
+import { Layer } from './layer';
 import { Inline, Stack } from './stack';
 import { Text } from './text';
-import { Toasts } from './toasts';
 
 export interface SheetProps {
   title: string;
@@ -34,20 +33,14 @@ export function Sheet({
   isFlush,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const isWide = useIsWide();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={useIsOnScreen()}
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Layer label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard takes the place of the room left for the home bar.
+        keyboardVerticalOffset={-bottom}
         style={[styles.backdrop, isWide && styles.centred, { paddingTop: top + space.loose }]}
       >
         <View
@@ -56,7 +49,14 @@ export function Sheet({
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <View style={[styles.sheet, isWide ? styles.floating : { paddingBottom: bottom }]}>
+        <View
+          style={[
+            styles.sheet,
+            isWide
+              ? [styles.floating, { marginBottom: bottom + space.loose }]
+              : { paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+          ]}
+        >
           <Inline style={styles.heading}>
             <Stack grow>
               <Text role="heading" variant="section">
@@ -67,17 +67,16 @@ export function Sheet({
             <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
           </Inline>
           {toolbar ? <View style={styles.bar}>{toolbar}</View> : null}
-          <ScrollView
+          <ShrinkingScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={isFlush ? styles.flush : styles.content}
           >
             {children}
-          </ScrollView>
+          </ShrinkingScrollView>
           {footer ? <View style={styles.bar}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
-      <Toasts />
-    </Modal>
+    </Layer>
   );
 }
 
@@ -93,7 +92,6 @@ const styles = StyleSheet.create({
   },
   floating: {
     width: size.sheet,
-    marginBottom: space.loose,
     borderRadius: corner.sheet,
     borderWidth: 1,
     borderColor: color.line,

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { color, size, space } from '@/src/theme';
 import { Button } from './button';
@@ -54,7 +55,7 @@ export function Table<Line extends { id: string; name: string }>({
   isMatrix,
 }: Props<Line>): ReactElement {
   const { t } = useTranslation();
-  const lineHeight = { height: ROW_HEIGHT * useWindowDimensions().fontScale };
+  const lineHeight = { height: ROW_HEIGHT * useFontScale() };
   const [sort, setSort] = useState({ column: BY_NAME, direction: 1 });
   const [shown, setShown] = useState(PAGE_SIZE);
   const isWide = useIsWide();

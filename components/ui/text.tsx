@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { ink, typeScale, type Ink } from '@/src/theme';
+import { ink, MAX_FONT_SCALE, typeScale, type Ink } from '@/src/theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -12,6 +12,7 @@ export function Text({ variant = 'body', tone, style, ...rest }: Props): ReactEl
   const isQuiet = variant === 'detail' || variant === 'label';
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...rest}
       style={[typeScale[variant], { color: ink[tone ?? (isQuiet ? 'muted' : 'plain')] }, style]}
     />

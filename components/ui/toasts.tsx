@@ -53,7 +53,7 @@ const config: ToastConfig = {
   info: (toast) => <Message icon="notifications" tone="accent" toast={toast} />,
 };
 
-/** Where toasts appear. A modal covers the app's, so each sheet has one of its own. */
+/** Where toasts appear. A modal covers the app's, so it has one of its own. */
 export function Toasts(): ReactElement {
   return <Toast config={config} topOffset={useSafeAreaInsets().top + 64} />;
 }

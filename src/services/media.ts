@@ -4,7 +4,6 @@ export interface PickedFile {
   name: string;
   uri: string;
   mime: string;
-  sizeBytes?: number;
   /** In a browser, the file itself. */
   file?: File;
 }

@@ -15,6 +15,13 @@ async function openChannel(): Promise<Notifications.NotificationTriggerInput> {
   return { channelId: CHANNEL_ID };
 }
 
+/** Android's settings can switch the channel off while the app keeps its permission. */
+async function isChannelOff(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
 export function notificationTray(): NotificationTray {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -45,7 +52,7 @@ export function notificationTray(): NotificationTray {
     },
     async permission() {
       const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-      if (granted) return 'granted';
+      if (granted) return (await isChannelOff()) ? 'denied' : 'granted';
       return canAskAgain ? 'undecided' : 'denied';
     },
     async askPermission() {

@@ -1,8 +1,28 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// Hermes has none of these.
+for (const name of [
+  'DisplayNames',
+  'DurationFormat',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+  'supportedValuesOf',
+])
+  Reflect.deleteProperty(Intl, name);
+Reflect.deleteProperty(Intl.DateTimeFormat.prototype, 'formatRange');
+Reflect.deleteProperty(Intl.NumberFormat.prototype, 'formatToParts');
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock.js'),
 );
@@ -16,10 +36,12 @@ jest.mock(
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 // There is no layout to measure here, so FlashList would draw no rows.
 jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
 jest.mock('expo-linking', () => {
   const getLinkingURL = jest.fn(() => null);
   return {
     getLinkingURL,
+    clearInitialURL: () => getLinkingURL.mockReturnValue(null),
     useLinkingURL: getLinkingURL,
     createURL: (path: string) => `bellwether:/${path}`,
     openURL: jest.fn(),
@@ -27,7 +49,8 @@ jest.mock('expo-linking', () => {
   };
 });
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: {},
+  AndroidImportance: { NONE: 2, HIGH: 6 },
+  getNotificationChannelAsync: jest.fn(async () => null),
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(async () => null),
   scheduleNotificationAsync: jest.fn(async () => 'id'),

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useEagerWrite } from '@/hooks/use-eager-write';
 import { useIsOnScreen } from '@/hooks/use-is-on-screen';
 import { CardFace } from './card-face';
@@ -64,7 +65,7 @@ export function BoardCanvas({
   const { assignees, today, isArchived } = board;
   const isOnScreen = useIsOnScreen();
   const window = useWindowDimensions();
-  const pitch = cardPitch(window.fontScale);
+  const pitch = cardPitch(useFontScale());
   const [{ width, height }, setFrame] = useState({ width: 0, height: 0 });
   const { run: onMove, pending } = useEagerWrite(moveTask);
   const columns = pending.reduce(withMove, board.columns);

@@ -25,7 +25,7 @@ const POINTS_PER_MS = 0.8;
 
 /** From the top of one card to the top of the next, with room for two lines of title and one of marks. */
 export function cardPitch(fontScale: number): number {
-  return Math.round(38 + 62 * Math.max(fontScale, 1));
+  return Math.round(38 + 62 * fontScale);
 }
 
 export function clamp(value: number, lowest: number, highest: number): number {

@@ -4,7 +4,7 @@ import { inputStyles } from '@/components/ui/fields/field';
 import { IconButton } from '@/components/ui/icon-button';
 import { Inline } from '@/components/ui/stack';
 import type { IconName } from '@/src/navigation';
-import { ink, space } from '@/src/theme';
+import { ink, MAX_FONT_SCALE, space } from '@/src/theme';
 
 interface Props extends TextInputProps {
   label: string;
@@ -22,6 +22,7 @@ export function EntryBox({ label, button, onSubmit, ...input }: Props): ReactEle
         aria-label={label}
         placeholder={label}
         placeholderTextColor={ink.muted}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         blurOnSubmit={false}
         onSubmitEditing={isEmpty || input.multiline ? undefined : onSubmit}
         {...input}

@@ -1,11 +1,13 @@
 import { dateToDay, dayToDate } from '@bellwether/contract/days';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
-import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
 import { useFormat } from '@/hooks/use-format';
-import { useSheet } from '@/hooks/use-sheet';
 import { ink } from '@/src/theme';
+import { Button } from '../button';
+import { Sheet } from '../sheet';
 import { Field, PickerButton } from './field';
 import type { MomentFieldProps } from './moment-field-props';
 
@@ -16,21 +18,30 @@ export function MomentField({
   onChange,
   ...field
 }: MomentFieldProps): ReactElement {
+  const { t } = useTranslation();
   const format = useFormat();
-  const picker = useSheet();
+  // Android has a dialog of its own. On iOS, this is what the picker in our sheet shows.
+  const [shown, setShown] = useState<Date>();
   const isDate = mode === 'date';
-  const shown = value || (isDate ? (earliestDay ?? dateToDay(new Date())) : '09:00');
+  const minimumDate = earliestDay ? new Date(`${earliestDay}T00:00:00`) : undefined;
 
-  function handlePress(): void {
-    if (picker.isOpen) return picker.close();
-    // iOS shows its picker in place, and reports only changes to what it first shows.
-    if (Platform.OS === 'ios') onChange(shown);
-    picker.open();
+  function choose(picked: Date): void {
+    setShown(undefined);
+    onChange(isDate ? dateToDay(picked) : lightFormat(picked, 'HH:mm'));
   }
 
-  function handlePick(picked: Date): void {
-    if (Platform.OS === 'android') picker.close();
-    onChange(isDate ? dateToDay(picked) : lightFormat(picked, 'HH:mm'));
+  function handlePress(): void {
+    const current = isDate
+      ? dayToDate(value || dateToDay(new Date()))
+      : new Date(`2000-01-01T${value || '09:00'}:00`);
+    const first = minimumDate && current < minimumDate ? minimumDate : current;
+    if (Platform.OS === 'ios') return setShown(first);
+    DateTimePickerAndroid.open({
+      mode,
+      minimumDate,
+      value: first,
+      onValueChange: (_event, picked) => choose(picked),
+    });
   }
 
   return (
@@ -41,18 +52,28 @@ export function MomentField({
         text={value && (isDate ? format.day(value, { dateStyle: 'medium' }) : format.time(value))}
         onPress={handlePress}
       />
-      {picker.isOpen && (
-        <DateTimePicker
-          mode={mode}
-          display={Platform.OS === 'ios' ? 'compact' : 'default'}
-          themeVariant="dark"
-          accentColor={ink.accent}
-          value={isDate ? dayToDate(shown) : new Date(`2000-01-01T${shown}:00`)}
-          minimumDate={earliestDay ? new Date(`${earliestDay}T00:00:00`) : undefined}
-          onValueChange={(_event, picked) => handlePick(picked)}
-          onDismiss={picker.close}
-        />
+      {shown && (
+        <Sheet
+          isFlush
+          title={field.label}
+          onClose={() => setShown(undefined)}
+          footer={<Button label={t('common.done')} onPress={() => choose(shown)} />}
+        >
+          <DateTimePicker
+            mode={mode}
+            display={isDate ? 'inline' : 'spinner'}
+            locale={format.locale}
+            themeVariant="dark"
+            accentColor={ink.accent}
+            value={shown}
+            minimumDate={minimumDate}
+            onValueChange={(_event, picked) => setShown(picked)}
+            style={styles.picker}
+          />
+        </Sheet>
       )}
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });
