@@ -14,4 +14,4 @@ USER node
 # The proxy reaches a container from a private address, not from loopback.
 ENV HOST=0.0.0.0 TRUST_PROXY=uniquelocal FILES_DIR=/var/lib/bellwether/files
 EXPOSE 3000
-CMD ["node", "--enable-source-maps", "server/dist/main.js"]
+CMD ["node", "server/dist/main.js"]

@@ -4,10 +4,14 @@ import { camelCaseNames } from './camel-case-names';
 
 const MAX_STATEMENTS = 1000;
 const MAX_PARAMETERS = 40;
+const MAX_LIST_LENGTH = 40;
 const PLAN_AFRESH = '/* plan afresh */';
 
 /** Put it anywhere in a statement whose best plan depends on its values. */
 export const planAfresh = sql.raw(PLAN_AFRESH);
+
+/** The plan kept for one location can be a very slow one for hundreds. */
+const isLongList = (value: unknown): boolean => Array.isArray(value) && value.length > MAX_LIST_LENGTH;
 
 /**
  * Names each statement, so that PostgreSQL parses and plans it once per connection. Bulk statements,
@@ -27,7 +31,7 @@ export function withPreparedStatements(pool: pg.Pool): PostgresPool {
     async connect() {
       const client = await pool.connect();
       async function query(text: string, values: unknown[]): Promise<unknown> {
-        const name = names.get(text) ?? newName(text, values);
+        const name = values.some(isLongList) ? undefined : (names.get(text) ?? newName(text, values));
         const result = await client.query({ name, text, rowMode: 'array' }, values);
         return { command: result.command, rowCount: result.rowCount, rows: camelCaseNames.rowsOf(result) };
       }
