@@ -1,6 +1,6 @@
 import type { FieldChange } from '@bellwether/contract/audit/schemas';
 import type { AuditAction, EntityType } from '@bellwether/contract/wording';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { isDeepStrictEqual } from 'node:util';
 import type { Db } from './database/open-database';
 import type { Audience } from './realtime/rooms';
@@ -89,10 +89,14 @@ export function audienceOf({ locationId }: AuditEntry): Audience {
   return locationId ? { locationId } : 'company';
 }
 
-export async function writeAuditEntries(db: Db, at: Date, entries: AuditEntry[]): Promise<void> {
-  await sql`
+export function insertionOf(entries: AuditEntry[], at: Date): RawBuilder<unknown> {
+  return sql`
     insert into audit_log (at, location_id, user_id, action, entity_type, entity_id, subject, diff)
     select ${at}, entry.* from json_to_recordset(${JSON.stringify(entries)})
       as entry("locationId" uuid, "userId" uuid, action text, "entityType" text, "entityId" text, subject text, diff jsonb)
-  `.execute(db);
+  `;
+}
+
+export async function writeAuditEntries(db: Db, at: Date, entries: AuditEntry[]): Promise<void> {
+  await insertionOf(entries, at).execute(db);
 }

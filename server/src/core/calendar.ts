@@ -6,7 +6,8 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-const wallClockFormats = new Map<string, Intl.DateTimeFormat>();
+/** Each zone's last reading is kept, since a list asks for the same one on every row. */
+const clocks = new Map<string, { format: Intl.DateTimeFormat; at: number | null; shows: string }>();
 
 export function after(instant: Date, milliseconds: number): Date {
   return new Date(instant.getTime() + milliseconds);
@@ -14,13 +15,16 @@ export function after(instant: Date, milliseconds: number): Date {
 
 /** What the clocks in that zone show, as `YYYY-MM-DDTHH:mm`. */
 export function wallClock(instant: Date | string, timeZone: string): string {
-  let format = wallClockFormats.get(timeZone);
-  if (!format) {
+  let clock = clocks.get(timeZone);
+  if (!clock) {
     // Swedish dates are ISO 8601, and a kept format is many times faster than Temporal's polyfill.
-    format = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
-    wallClockFormats.set(timeZone, format);
+    const format = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
+    clock = { format, at: null, shows: '' };
+    clocks.set(timeZone, clock);
   }
-  return format.format(new Date(instant)).replace(' ', 'T');
+  const at = new Date(instant).getTime();
+  if (at !== clock.at) Object.assign(clock, { at, shows: clock.format.format(at).replace(' ', 'T') });
+  return clock.shows;
 }
 
 export function localDay(instant: Date | string, timeZone: string): string {

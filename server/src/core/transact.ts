@@ -1,6 +1,5 @@
-import { sql } from 'kysely';
-import { audienceOf, toAuditEntry, writeAuditEntries, type AuditEntry } from './audit';
-import type { Db } from './database/open-database';
+import { sql, type RawBuilder } from 'kysely';
+import { audienceOf, insertionOf, toAuditEntry, type AuditEntry } from './audit';
 import type { Actor, JobOptions, Scope, Writing } from './runtime';
 
 interface QueuedJob extends JobOptions {
@@ -8,11 +7,13 @@ interface QueuedJob extends JobOptions {
   payload: unknown;
 }
 
-async function addJobs(db: Db, jobs: QueuedJob[]): Promise<void> {
-  await sql`
+/** One round trip for both. */
+function withJobs(audit: RawBuilder<unknown>, jobs: QueuedJob[]): RawBuilder<unknown> {
+  return sql`
+    with audited as (${audit})
     select graphile_worker.add_job(name, payload, queue_name => queue, job_key => key, max_attempts => "maxAttempts", priority => priority) is null
     from json_to_recordset(${JSON.stringify(jobs)}) as job(name text, payload json, queue text, key text, "maxAttempts" integer, priority integer)
-  `.execute(db);
+  `;
 }
 
 /** One write: the change, its audit entries and its jobs commit together, and sockets hear of it afterwards. */
@@ -38,8 +39,9 @@ export async function transact<Given extends Scope & { actor?: Actor }, Result>(
 
   const result = await scope.db.transaction().execute(async (db) => {
     const written = await write({ ...scope, ...writing, db });
-    if (entries.length > 0) await writeAuditEntries(db, scope.now, entries);
-    if (jobs.length > 0) await addJobs(db, jobs);
+    const audit = insertionOf(entries, scope.now);
+    if (jobs.length > 0) await withJobs(audit, jobs).execute(db);
+    else if (entries.length > 0) await audit.execute(db);
     return written;
   });
 

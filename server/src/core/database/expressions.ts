@@ -7,6 +7,11 @@ export function anyOf<Value>(values: readonly Value[]): RawBuilder<Value> {
   return sql<Value>`any(${values})`;
 }
 
+/** An id that the planner can't see, so that it keeps one plan where planning costs more than it saves. */
+export function unseenId(id: string): RawBuilder<string> {
+  return sql<string>`(select ${id}::uuid)`;
+}
+
 /** Whether the column holds the search term, ignoring case and accents. */
 export function matchesSearch(column: string, term: string): Expression<boolean> {
   return sql<boolean>`strpos(fold(${sql.ref(column)}), (select fold(${term}))) > 0`;

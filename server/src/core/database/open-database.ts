@@ -17,6 +17,14 @@ export interface Database {
   close: () => Promise<void>;
 }
 
+const SESSION_SETTINGS = [
+  'timezone=UTC',
+  // Compiling a plan just in time costs more than any of our queries takes.
+  'jit=off',
+  // The default is for spinning disks, and would scan a small table once for each row of a page.
+  'random_page_cost=1.1',
+];
+
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 const TEXT_ARRAY: number = 1009;
 const DATE_ARRAY: number = 1182;
@@ -34,8 +42,11 @@ export async function openDatabase(
   onConnectionError: (error: Error) => void,
 ): Promise<Database> {
   const { addPool, close } = connectTo(connectionString, onConnectionError);
-  // Compiling a plan just in time costs more than any of our queries takes.
-  const pool = addPool({ max: 10, types: rowTypes, options: '-c jit=off -c timezone=UTC' });
+  const pool = addPool({
+    max: 10,
+    types: rowTypes,
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
+  });
   const backgroundPool = addPool({ max: 5 }, ForgivingPool);
   const db = new Kysely<DB>({
     dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),

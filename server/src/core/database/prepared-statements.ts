@@ -32,7 +32,7 @@ export function withPreparedStatements(pool: pg.Pool): PostgresPool {
       const client = await pool.connect();
       async function query(text: string, values: unknown[]): Promise<unknown> {
         const name = values.some(isLongList) ? undefined : (names.get(text) ?? newName(text, values));
-        const result = await client.query({ name, text, rowMode: 'array' }, values);
+        const result = await client.query({ name, text, values, rowMode: 'array' });
         return { command: result.command, rowCount: result.rowCount, rows: camelCaseNames.rowsOf(result) };
       }
       return { query, release: client.release } as PostgresPoolClient;

@@ -4,6 +4,7 @@ import type { Page } from '@bellwether/contract/primitives';
 import type { Parsed } from '@bellwether/contract/route';
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import { after, DAY_MS } from '../../core/calendar';
+import { unseenId } from '../../core/database/expressions';
 import type { DB } from '../../core/database/generated-types';
 import { fetchPage } from '../../core/database/paging';
 import type { Reading } from '../../core/runtime';
@@ -21,8 +22,9 @@ async function readAsMember(
   threadId: string,
   read: (messages: MessageQuery) => Promise<Page<Message>>,
 ): Promise<Page<Message>> {
-  const isReader = sql<boolean>`exists (select from thread_readers where thread_id = ${threadId} and user_id = ${reading.actor.id})`;
-  const page = await read(selectMessages(reading.db).where('threadId', '=', threadId).where(isReader));
+  const [thread, user] = [unseenId(threadId), unseenId(reading.actor.id)];
+  const isReader = sql<boolean>`exists (select from thread_readers where thread_id = ${thread} and user_id = ${user})`;
+  const page = await read(selectMessages(reading.db).where('threadId', '=', thread).where(isReader));
   if (page.items.length === 0) await loadPlaceIn(reading, threadId);
   return page;
 }
