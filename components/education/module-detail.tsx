@@ -3,7 +3,7 @@ import type { Location } from '@bellwether/contract/locations/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { Attachments } from '@/components/files/attachments';
+import { Attachments, useAttachments } from '@/components/files/attachments';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
@@ -25,6 +25,7 @@ export function ModuleDetail({ id, location }: { id: string; location: Location 
   const { t } = useTranslation();
   const me = useMe();
   const query = useTraining(location);
+  useAttachments('training_module', id);
   const editor = useSheet();
 
   function renderModule({ modules, people, own, standingOf }: Training): ReactElement {

@@ -1,6 +1,6 @@
 import { listAttachments } from '@bellwether/contract/files/routes';
-import type { Owner } from '@bellwether/contract/files/schemas';
-import type { ReactElement } from 'react';
+import type { Attachment, Owner } from '@bellwether/contract/files/schemas';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Loaded } from '@/components/ui/loaded';
@@ -9,7 +9,7 @@ import { RowGroup } from '@/components/ui/row';
 import { Section } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/use-me';
-import { usePages } from '@/hooks/use-read';
+import { usePages, type Pages } from '@/hooks/use-read';
 import { useSheet } from '@/hooks/use-sheet';
 import { AttachSheet } from './attach-sheet';
 import { AttachmentRow } from './attachment-row';
@@ -23,12 +23,18 @@ interface Props extends Owner {
   mayManage?: boolean;
 }
 
+/** A screen calls this before its record has arrived, so that the files are fetched beside it. */
+export function useAttachments(ownerType: Owner['ownerType'], ownerId: string): Pages<Attachment> {
+  return usePages(listAttachments, { ownerType, ownerId });
+}
+
 /** A record's "Files" section. */
-export function Attachments({ ownerType, ownerId, locationId, mayAttach, mayManage }: Props): ReactElement {
+export function Attachments({ ownerType, ownerId, locationId, mayAttach, mayManage }: Props): ReactNode {
   const { t } = useTranslation();
   const me = useMe();
-  const files = usePages(listAttachments, { ownerType, ownerId });
+  const files = useAttachments(ownerType, ownerId);
   const sheet = useSheet();
+  if (!mayAttach && files.data?.length === 0) return null;
   return (
     <Section
       title={t('files.title')}

@@ -1,19 +1,19 @@
-import { getMember, listContactLogs, listMembers } from '@bellwether/contract/members/routes';
+import { getMember, listMembers } from '@bellwether/contract/members/routes';
 import type { ContactMethod, Member } from '@bellwether/contract/members/schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Loaded, NoAccess } from '@/components/ui/loaded';
 import { useMe } from '@/hooks/use-me';
-import { useListedRecord, usePages } from '@/hooks/use-read';
+import { useListedRecord } from '@/hooks/use-read';
 import { LogContactSheet } from './log-contact-sheet';
-import { MemberProfile } from './member-profile';
+import { MemberProfile, useProfileParts } from './member-profile';
 
 export function MemberDetail({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const { locations } = useMe();
   const query = useListedRecord(getMember, listMembers, id);
-  const logs = usePages(listContactLogs, { memberId: id });
+  const { logs } = useProfileParts(id);
   const [method, setMethod] = useState<ContactMethod>();
 
   function renderMember(member: Member): ReactElement {

@@ -1,18 +1,19 @@
 import type { Location } from '@bellwether/contract/locations/schemas';
-import { updateMember } from '@bellwether/contract/members/routes';
+import { listContactLogs, updateMember } from '@bellwether/contract/members/routes';
 import type { ContactLog, ContactMethod, Member } from '@bellwether/contract/members/schemas';
+import { getCallSettings } from '@bellwether/contract/today/routes';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Attachments } from '@/components/files/attachments';
+import { Attachments, useAttachments } from '@/components/files/attachments';
 import { Avatar } from '@/components/ui/avatar';
 import { Banner } from '@/components/ui/banner';
 import { Facts } from '@/components/ui/facts';
 import { SwitchField } from '@/components/ui/fields/switch-field';
 import { Screen } from '@/components/ui/screen';
 import { useFormat } from '@/hooks/use-format';
-import { useCan } from '@/hooks/use-me';
+import { useCan, useCurrentLocation } from '@/hooks/use-me';
 import { useMemberWords } from '@/hooks/use-member-words';
-import type { Pages } from '@/hooks/use-read';
+import { usePages, useRead, type Pages } from '@/hooks/use-read';
 import { useWrite } from '@/hooks/use-write';
 import { capitalize } from '@/src/utils/format';
 import { ContactHistory } from './contact-history';
@@ -27,6 +28,14 @@ interface Props {
   /** How to log a contact, for those who may. */
   footer: ReactNode;
   onReach: (method: ContactMethod) => void;
+}
+
+/** Fetches the rest of a profile beside its member rather than after them. */
+export function useProfileParts(memberId: string): Pick<Props, 'logs'> {
+  const locationId = useCurrentLocation()?.id ?? '';
+  useRead(getCallSettings, { locationId }, { enabled: useCan('contacts.log') && locationId !== '' });
+  useAttachments('member', memberId);
+  return { logs: usePages(listContactLogs, { memberId }) };
 }
 
 export function MemberProfile({ member, location, logs, notice, footer, onReach }: Props): ReactElement {

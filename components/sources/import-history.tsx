@@ -11,7 +11,7 @@ import { Section } from '@/components/ui/screen';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
-import { usePages, useRead } from '@/hooks/use-read';
+import { usePages, useRead, type Pages } from '@/hooks/use-read';
 import { useSheet } from '@/hooks/use-sheet';
 import { describeProblem } from '@/src/i18n';
 import { ImportFigures } from './import-figures';
@@ -68,9 +68,13 @@ function HistoryRow({ entry }: { entry: ImportSummary }): ReactElement {
   );
 }
 
+export function useImportHistory(sourceId: string): Pages<ImportSummary> {
+  return usePages(listImports, { id: sourceId, limit: 10 });
+}
+
 export function ImportHistory({ sourceId }: { sourceId: string }): ReactElement {
   const { t } = useTranslation();
-  const history = usePages(listImports, { id: sourceId, limit: 10 });
+  const history = useImportHistory(sourceId);
   return (
     <Section title={t('sources.history')}>
       <Loaded query={history}>

@@ -17,7 +17,7 @@ import { useWrite } from '@/hooks/use-write';
 import { problemOfError } from '@/src/api/api-error';
 import { describeProblem } from '@/src/i18n';
 import { showConfirmation, showFailure } from '@/src/utils/toast';
-import { ImportHistory } from './import-history';
+import { ImportHistory, useImportHistory } from './import-history';
 import { ImportProgress } from './import-progress';
 import { ReviewSheet } from './review/review-sheet';
 import { SourceSheet } from './source-sheet';
@@ -111,6 +111,8 @@ function SourcePane({ source }: { source: Source }): ReactElement {
 }
 
 export function SourceDetail({ id }: { id: string }): ReactElement {
+  // Its history is fetched beside it rather than after it.
+  useImportHistory(id);
   return (
     <Loaded query={useRead(getSource, { id })} isInset>
       {(source) => <SourcePane source={source} />}

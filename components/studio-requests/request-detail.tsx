@@ -7,7 +7,7 @@ import { isUnsettled } from '@bellwether/contract/studio-requests/rules';
 import type { StudioRequest } from '@bellwether/contract/studio-requests/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Attachments } from '@/components/files/attachments';
+import { Attachments, useAttachments } from '@/components/files/attachments';
 import { Banner } from '@/components/ui/banner';
 import { ConfirmButton } from '@/components/ui/confirm';
 import { Facts } from '@/components/ui/facts';
@@ -107,6 +107,7 @@ function RequestPage({ request }: { request: StudioRequest }): ReactElement {
 }
 
 export function RequestDetail({ id }: { id: string }): ReactElement {
+  useAttachments('studio_request', id);
   return (
     <Loaded query={useListedRecord(getStudioRequest, listStudioRequests, id)} isInset>
       {(request) => <RequestPage request={request} />}

@@ -20,7 +20,12 @@ export function DueMark({ task: { dueDate, state }, today }: { task: Card; today
     case 'today':
       return <Badge tone="warning" label={capitalize(day)} />;
     case 'later':
-      return <Text variant="detail">{capitalize(day)}</Text>;
+      return (
+        <Inline gap="hair">
+          <Icon name="calendar-clear-outline" tone="muted" size={14} />
+          <Text variant="detail">{capitalize(day)}</Text>
+        </Inline>
+      );
   }
 }
 

@@ -1,15 +1,15 @@
 import type { Location } from '@bellwether/contract/locations/schemas';
-import { getMember, listContactLogs } from '@bellwether/contract/members/routes';
+import { getMember } from '@bellwether/contract/members/routes';
 import type { ContactMethod, ContactOutcome, Member } from '@bellwether/contract/members/schemas';
 import type { Call } from '@bellwether/contract/today/schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MemberProfile } from '@/components/members/member-profile';
+import { MemberProfile, useProfileParts } from '@/components/members/member-profile';
 import { Banner } from '@/components/ui/banner';
 import { Loaded } from '@/components/ui/loaded';
 import { Stack } from '@/components/ui/stack';
 import { useNavigation } from '@/hooks/use-navigation';
-import { usePages, useRead } from '@/hooks/use-read';
+import { useRead } from '@/hooks/use-read';
 import { CallOutcomes } from './call-outcomes';
 import { REASON_LOOKS, useWhyCall } from './call-reason';
 
@@ -38,7 +38,7 @@ function OneCall({
   const { t } = useTranslation();
   const whyCall = useWhyCall(location.today);
   const query = useRead(getMember, { id: memberId });
-  const logs = usePages(listContactLogs, { memberId });
+  const { logs } = useProfileParts(memberId);
   const [method, setMethod] = useState<ContactMethod>('call');
   const lastNote = call?.lastOutcome && logs.data?.find(({ voidedAt }) => !voidedAt)?.note;
   const notice =

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsWide } from '@/hooks/use-is-wide';
 import type { IconName } from '@/src/navigation';
 import { color, corner, ink, size, space } from '@/src/theme';
 import { Icon } from './icon';
@@ -40,12 +41,13 @@ interface ChipTabsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** The sections of a screen, on one line that scrolls. */
+/** The sections of a screen, on one line that scrolls. On a tablet, where a mouse couldn't swipe it, they wrap. */
 export function ChipTabs<Value extends string>({
   options,
   value,
   onChange,
 }: ChipTabsProps<Value>): ReactElement {
+  const isWide = useIsWide();
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   // Widths and not positions, since a browser reports no layout for a chip that only moves.
@@ -65,7 +67,7 @@ export function ChipTabs<Value extends string>({
       role="tablist"
       showsHorizontalScrollIndicator={false}
       style={styles.tabs}
-      contentContainerStyle={styles.tabsContent}
+      contentContainerStyle={[styles.tabsContent, isWide && styles.wrapped]}
     >
       {options.map((option) => (
         <Chip
@@ -102,5 +104,6 @@ const styles = StyleSheet.create({
   active: { borderColor: ink.accent, backgroundColor: color.accentSoft },
   label: { flexShrink: 1 },
   tabs: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.base, marginVertical: -space.hair },
-  tabsContent: { gap: space.tight, paddingHorizontal: space.base },
+  tabsContent: { columnGap: space.tight, paddingHorizontal: space.base },
+  wrapped: { width: '100%', flexWrap: 'wrap' },
 });

@@ -1,10 +1,9 @@
-import { listAttachments } from '@bellwether/contract/files/routes';
 import { deleteTask, getTask, listComments, listTasks } from '@bellwether/contract/tasks/routes';
 import { isPersonal, mayDeleteTask } from '@bellwether/contract/tasks/rules';
 import { TaskState, type Task, type TaskComment } from '@bellwether/contract/tasks/schemas';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Attachments } from '@/components/files/attachments';
+import { Attachments, useAttachments } from '@/components/files/attachments';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ConfirmButton } from '@/components/ui/confirm';
@@ -103,8 +102,7 @@ function TaskPage({ task, comments, closeButton }: Props): ReactElement {
 export function TaskDetail({ id, closeButton }: { id: string; closeButton?: ReactNode }): ReactElement {
   const task = useListedRecord(getTask, listTasks, id);
   const comments = usePages(listComments, { id });
-  // Its files are fetched beside it rather than after it.
-  usePages(listAttachments, { ownerType: 'task', ownerId: id });
+  useAttachments('task', id);
   return (
     <Loaded query={task} isInset>
       {(loaded) => <TaskPage task={loaded} comments={comments} closeButton={closeButton} />}

@@ -9,6 +9,7 @@ import type { Occurrence, Routine } from '@bellwether/contract/tasks/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm';
 import { Facts } from '@/components/ui/facts';
 import { IconButton } from '@/components/ui/icon-button';
@@ -72,7 +73,7 @@ function RoutinePage({
   const { deselect } = useSelection('Routine');
   const remove = useWrite(deleteRoutine);
   const [edit, stop] = [useSheet(), useSheet()];
-  const { id, locationId, title, description, nextOn, missedCount } = routine;
+  const { id, locationId, title, description, steps, nextOn, missedCount } = routine;
   return (
     <Screen
       title={title}
@@ -102,6 +103,15 @@ function RoutinePage({
           },
         ]}
       />
+      {steps.length > 0 && (
+        <Section title={t('tasks.checklist.title')}>
+          <Card>
+            {steps.map((step, index) => (
+              <Text key={index}>{`${index + 1}. ${step}`}</Text>
+            ))}
+          </Card>
+        </Section>
+      )}
       <Section title={t('common.history')}>
         <Loaded query={occurrences}>
           {(items) =>
