@@ -5,7 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { SignOutButton } from '@/components/auth/sign-out-button';
 import { Loaded } from '@/components/ui/loaded';
 import { useLiveMe } from '@/hooks/use-live-me';
-import { MeContext } from '@/hooks/use-me';
+import { ChosenLocationContext, MeContext } from '@/hooks/use-me';
 import { ScreensContext } from '@/hooks/use-screens';
 import { useServices } from '@/hooks/use-services';
 import { followChanges } from '@/src/api/follow-changes';
@@ -15,13 +15,15 @@ import { runOutbox } from '@/src/api/run-outbox';
 import { wipeDeviceFiles } from '@/src/services/device-files';
 import { trackConnection } from '@/src/store/connection';
 import { wipeDrafts } from '@/src/store/drafts';
+import { useLocationStore } from '@/src/store/location';
 import { currentSession } from '@/src/store/session';
 import { size, space } from '@/src/theme';
 import { Navigation } from './navigation/navigation';
 import { screens } from './navigation/screens';
 
-function Workspace(): ReactElement {
+function Workspace({ userId }: { userId: string }): ReactElement {
   const me = useLiveMe();
+  const locationId = useLocationStore((chosen) => chosen[userId]);
   if (!me.data) {
     return (
       <SafeAreaView style={styles.waiting}>
@@ -33,7 +35,7 @@ function Workspace(): ReactElement {
   return (
     <MeContext value={me.data}>
       <ScreensContext value={screens}>
-        <Navigation />
+        <ChosenLocationContext value={locationId}><Navigation /></ChosenLocationContext>
       </ScreensContext>
     </MeContext>
   );
@@ -67,7 +69,7 @@ export function Account({ userId }: { userId: string }): ReactElement {
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistence}>
-      <Workspace />
+      <Workspace userId={userId} />
     </PersistQueryClientProvider>
   );
 }

@@ -2,9 +2,10 @@ import type { Me } from '@bellwether/contract/auth/schemas';
 import type { Location } from '@bellwether/contract/locations/schemas';
 import { can, type Access } from '@bellwether/contract/permissions';
 import { createContext, use } from 'react';
-import { ALL_LOCATIONS, useLocationStore } from '@/src/store/location';
+import { ALL_LOCATIONS } from '@/src/store/location';
 
 export const MeContext = createContext<Me | null>(null);
+export const ChosenLocationContext = createContext<string | undefined>(undefined);
 
 export function useMe(): Me {
   const me = use(MeContext);
@@ -14,8 +15,8 @@ export function useMe(): Me {
 
 /** The location in the header, or none under "All locations". */
 export function useCurrentLocation(): Location | undefined {
-  const { id, isAdmin, locations } = useMe();
-  const chosenId = useLocationStore((chosen) => chosen[id]);
+  const { isAdmin, locations } = useMe();
+  const chosenId = use(ChosenLocationContext);
   if (isAdmin && chosenId === ALL_LOCATIONS) return undefined;
   const chosen = locations.find((location) => location.id === chosenId);
   return chosen ?? (isAdmin && locations.length > 1 ? undefined : locations[0]);

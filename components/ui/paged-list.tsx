@@ -1,4 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Pages } from '@/hooks/use-read';
@@ -14,6 +14,8 @@ interface Props<Item> {
   empty: EmptyStateProps;
   header?: ReactElement | null;
 }
+
+const keyOf = ({ id }: { id: string | number }): string => String(id);
 
 /** For a short list inside a scrolling screen, where a list can't scroll by itself. */
 export function ShowMore({ pages }: { pages: Pages<unknown> }): ReactNode {
@@ -37,6 +39,8 @@ export function PagedList<Item extends { id: string | number }>({
   empty,
   header,
 }: Props<Item>): ReactElement {
+  // Declared here, where the compiler keeps it, since a new one draws every row again.
+  const renderCell: ListRenderItem<Item> = ({ item, index }) => renderItem(item, index);
   function handleEndReached(): void {
     if (pages.hasNextPage && !pages.isFetching && !pages.isError) void pages.fetchNextPage();
   }
@@ -46,8 +50,8 @@ export function PagedList<Item extends { id: string | number }>({
         <FlashList
           data={items}
           CellRendererComponent={ListCell}
-          keyExtractor={(item) => String(item.id)}
-          renderItem={({ item, index }) => renderItem(item, index)}
+          keyExtractor={keyOf}
+          renderItem={renderCell}
           onEndReached={handleEndReached}
           onEndReachedThreshold={2}
           maintainVisibleContentPosition={{ disabled: true }}

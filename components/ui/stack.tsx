@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/src/theme';
+import { tokenStyles } from '@/src/utils/token-styles';
 
 interface Props extends ViewProps {
   gap?: keyof typeof space;
@@ -10,7 +11,7 @@ interface Props extends ViewProps {
 
 /** Children from top to bottom. */
 export function Stack({ gap, grow, style, ...rest }: Props): ReactElement {
-  return <View {...rest} style={[gap && { gap: space[gap] }, grow && styles.grow, style]} />;
+  return <View {...rest} style={[gap && gaps[gap], grow && styles.grow, style]} />;
 }
 
 /** Children side by side, centred on one line. */
@@ -18,6 +19,7 @@ export function Inline({ gap = 'tight', wrap, style, ...rest }: Props & { wrap?:
   return <Stack {...rest} gap={gap} style={[styles.inline, wrap && styles.wrap, style]} />;
 }
 
+const gaps = tokenStyles('gap', space);
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
   inline: { flexDirection: 'row', alignItems: 'center' },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { ink, MAX_FONT_SCALE, typeScale, type Ink } from '@/src/theme';
+import { tokenStyles } from '@/src/utils/token-styles';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -14,7 +15,10 @@ export function Text({ variant = 'body', tone, style, ...rest }: Props): ReactEl
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...rest}
-      style={[typeScale[variant], { color: ink[tone ?? (isQuiet ? 'muted' : 'plain')] }, style]}
+      style={[variants[variant], tones[tone ?? (isQuiet ? 'muted' : 'plain')], style]}
     />
   );
 }
+
+const variants = StyleSheet.create(typeScale);
+const tones = tokenStyles('color', ink);
