@@ -35,7 +35,9 @@ function Workspace({ userId }: { userId: string }): ReactElement {
   return (
     <MeContext value={me.data}>
       <ScreensContext value={screens}>
-        <ChosenLocationContext value={locationId}><Navigation /></ChosenLocationContext>
+        <ChosenLocationContext value={locationId}>
+          <Navigation />
+        </ChosenLocationContext>
       </ScreensContext>
     </MeContext>
   );

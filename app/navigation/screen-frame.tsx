@@ -53,7 +53,13 @@ export function ScreenFrame({ screen }: { screen: NamedScreen }): ReactElement {
   const isOnScreen = useDeferredValue(isFocused);
   const trailingLocationId = useDeferredValue(locationId);
   return (
-    <View style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }, !isFocused && styles.behind]}>
+    <View
+      style={[
+        styles.frame,
+        { paddingTop: top, paddingLeft: left, paddingRight: right },
+        !isFocused && styles.behind,
+      ]}
+    >
       <OnScreenContext value={isOnScreen}>
         <ChosenLocationContext value={isFocused ? locationId : trailingLocationId}>
           <Page screen={screen} />
