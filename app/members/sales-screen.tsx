@@ -27,11 +27,19 @@ export default function SalesScreen(): ReactElement {
 
   const renderSection = (location: Location): ReactElement => {
     const pane = { ...frame, location };
-    if (section === 'goals') return <GoalsPane {...pane} />;
-    return section === 'contacts' ? <ContactList {...pane} /> : <MemberList {...pane} status={section} />;
+    if (section === 'goals') return <GoalsPane key={location.id} {...pane} />;
+    return section === 'contacts' ? (
+      <ContactList key={location.id} {...pane} />
+    ) : (
+      <MemberList {...pane} status={section} />
+    );
   };
 
-  const list = <AtOneLocation title={t('members.title')}>{renderSection}</AtOneLocation>;
+  const list = (
+    <AtOneLocation keepsState title={t('members.title')}>
+      {renderSection}
+    </AtOneLocation>
+  );
   if (section === 'goals' && !id) return list;
   return (
     <SplitView

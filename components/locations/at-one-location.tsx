@@ -14,16 +14,18 @@ interface Props {
   title: string;
   /** For a screen whose other sections need no location. */
   tabs?: ReactNode;
+  /** For a screen with no draft to carry across, which then switches without being built again. */
+  keepsState?: boolean;
   children: (location: Location) => ReactNode;
 }
 
 /** For a screen that needs one location. It starts afresh on a switch, and under "All locations" offers them. */
-export function AtOneLocation({ title, tabs, children }: Props): ReactElement {
+export function AtOneLocation({ title, tabs, keepsState, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { locations } = useMe();
   const current = useCurrentLocation();
   const sheet = useSheet();
-  if (current) return <Fragment key={current.id}>{children(current)}</Fragment>;
+  if (current) return <Fragment key={keepsState ? undefined : current.id}>{children(current)}</Fragment>;
 
   return (
     <Screen title={title} subtitle={t('locations.choose')}>

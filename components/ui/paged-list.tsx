@@ -1,5 +1,5 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Pages } from '@/hooks/use-read';
 import { Button } from './button';
@@ -13,6 +13,8 @@ interface Props<Item> {
   renderItem: (item: Item, index: number) => ReactElement;
   empty: EmptyStateProps;
   header?: ReactElement | null;
+  /** A new one starts the list from its top. Unlike a new `key`, it reuses the rows. */
+  subject?: string;
 }
 
 const keyOf = ({ id }: { id: string | number }): string => String(id);
@@ -38,7 +40,10 @@ export function PagedList<Item extends { id: string | number }>({
   renderItem,
   empty,
   header,
+  subject,
 }: Props<Item>): ReactElement {
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [subject]);
   // Declared here, where the compiler keeps it, since a new one draws every row again.
   const renderCell: ListRenderItem<Item> = ({ item, index }) => renderItem(item, index);
   function handleEndReached(): void {
@@ -48,6 +53,7 @@ export function PagedList<Item extends { id: string | number }>({
     <Loaded query={pages} isInset>
       {(items) => (
         <FlashList
+          ref={list}
           data={items}
           CellRendererComponent={ListCell}
           keyExtractor={keyOf}
