@@ -22,8 +22,10 @@ export default defineConfig({
       name: 'phone',
       use: { viewport: { width: 390, height: 844 }, hasTouch: true },
       grepInvert: /@tablet-only/,
+      testIgnore: 'tour/*',
     },
     // The acceptance checks run at both sizes, as does any test tagged @tablet.
     { name: 'tablet', use: { viewport: { width: 1180, height: 820 } }, grep: /acceptance check|@tablet/ },
+    { name: 'tour', testDir: 'e2e/tour', timeout: 900_000 },
   ],
 });

@@ -55,6 +55,7 @@ function PeopleList(): ReactElement {
   return (
     <ListScreen
       title={t(isAdmin ? 'people.title' : 'people.team')}
+      subtitle={t('people.menu_detail')}
       actions={<AddButton {...invite} />}
       toolbar={
         <>

@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: color.line,
   },
-  heading: { padding: space.tight, paddingStart: space.base },
+  heading: { padding: space.tight, paddingTop: space.snug, paddingStart: space.base },
   bar: { paddingHorizontal: space.base, paddingBottom: space.base, paddingTop: space.hair, gap: space.tight },
   content: { paddingHorizontal: space.base, paddingBottom: space.snug, gap: space.snug },
   flush: { marginBottom: -1 },

@@ -20,7 +20,7 @@ export function MomentField({
     paddingInline: paddingHorizontal,
     width: '100%',
     boxSizing: 'border-box',
-    fontFamily: 'system-ui, Roboto, sans-serif',
+    fontFamily: 'inherit',
     colorScheme: 'dark',
   };
   return (
