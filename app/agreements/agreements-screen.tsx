@@ -24,6 +24,7 @@ function AgreementList(): ReactElement {
   return (
     <ListScreen
       title={t('agreements.title')}
+      subtitle={t('agreements.menu_detail')}
       actions={<AddButton {...add} />}
       toolbar={<SearchBox label={t('agreements.search')} onSearch={setSearch} />}
     >

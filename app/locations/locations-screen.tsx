@@ -26,10 +26,15 @@ function LocationList(): ReactElement {
   const locations = usePages(listLocations, { search, archived: shelf === 'archived' });
   const sheet = useSheet();
   const add = { label: t('locations.add'), onPress: sheet.open };
+  const empty = {
+    open: { title: t('locations.none'), message: t('locations.none_message'), action: add },
+    archived: { title: t('locations.none_archived'), message: t('locations.none_archived_message') },
+  };
 
   return (
     <ListScreen
       title={t('locations.title')}
+      subtitle={t('locations.menu_detail')}
       actions={<AddButton {...add} />}
       toolbar={
         <>
@@ -45,14 +50,9 @@ function LocationList(): ReactElement {
       <PagedList
         pages={locations}
         empty={
-          search || shelf === 'archived'
+          search
             ? { icon: 'search', title: t('common.no_matches') }
-            : {
-                icon: 'business-outline',
-                title: t('locations.none'),
-                message: t('locations.none_message'),
-                action: add,
-              }
+            : { icon: 'business-outline', ...empty[shelf] }
         }
         renderItem={({ id, name, timezone }) => (
           <Row

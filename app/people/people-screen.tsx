@@ -80,7 +80,15 @@ function PeopleList(): ReactElement {
       ) : (
         <PagedList
           pages={people}
-          empty={{ icon: 'people-outline', title: t('common.no_matches') }}
+          empty={
+            search || shelf === 'active'
+              ? { icon: 'search', title: t('common.no_matches') }
+              : {
+                  icon: 'people-outline',
+                  title: t('people.none_deactivated'),
+                  message: t('people.none_deactivated_message'),
+                }
+          }
           renderItem={(person) => <PersonRow person={person} />}
         />
       )}

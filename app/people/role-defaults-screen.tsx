@@ -1,8 +1,10 @@
 import { listRoleDefaults, setRoleDefault } from '@bellwether/contract/people/routes';
 import { RoleDefault } from '@bellwether/contract/people/schemas';
+import { Permission } from '@bellwether/contract/permissions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PermissionSwitches } from '@/components/people/permission-switches';
+import { RoleComparison } from '@/components/people/role-comparison';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { Loaded } from '@/components/ui/loaded';
 import { Row, RowGroup } from '@/components/ui/row';
@@ -40,7 +42,7 @@ function RoleRow({ defaults }: { defaults: RoleDefault }): ReactElement {
       <Row
         hasChevron
         title={t(`common.roles.${defaults.role}`)}
-        detail={defaults.permissions.map((permission) => t(`permissions.${permission}`)).join(' · ')}
+        detail={t('people.holds', { held: defaults.permissions.length, total: Permission.options.length })}
         onPress={sheet.open}
       />
       {sheet.isOpen && <RoleSheet defaults={defaults} onClose={sheet.close} />}
@@ -55,12 +57,15 @@ export default function RoleDefaultsScreen(): ReactElement {
     <Screen title={t('people.defaults')} subtitle={t('people.defaults_detail')}>
       <Loaded query={roles}>
         {({ items }) => (
-          <RowGroup>
-            <Row title={t('common.roles.admin')} detail={t('people.admin_holds_all')} />
-            {items.map((defaults) => (
-              <RoleRow key={defaults.role} defaults={defaults} />
-            ))}
-          </RowGroup>
+          <>
+            <RowGroup>
+              <Row title={t('common.roles.admin')} detail={t('people.admin_holds_all')} />
+              {items.map((defaults) => (
+                <RoleRow key={defaults.role} defaults={defaults} />
+              ))}
+            </RowGroup>
+            <RoleComparison roles={items} />
+          </>
         )}
       </Loaded>
     </Screen>

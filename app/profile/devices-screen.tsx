@@ -16,7 +16,7 @@ export default function DevicesScreen(): ReactElement {
   const devices = usePages(listDevices, {});
   const signOut = useWrite(signOutDevice);
   return (
-    <ListScreen title={t('profile.devices')}>
+    <ListScreen title={t('profile.devices')} subtitle={t('profile.devices_detail')}>
       <PagedList
         pages={devices}
         empty={{ icon: 'phone-portrait-outline', title: t('common.no_matches') }}

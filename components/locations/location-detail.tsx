@@ -1,17 +1,44 @@
 import { getLocation, updateLocation } from '@bellwether/contract/locations/routes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StorageBar } from '@/components/files/storage-bar';
 import { Button } from '@/components/ui/button';
 import { ConfirmButton } from '@/components/ui/confirm';
 import { Facts } from '@/components/ui/facts';
 import { Loaded } from '@/components/ui/loaded';
+import { Row, RowGroup } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Inline } from '@/components/ui/stack';
 import { useFormat } from '@/hooks/use-format';
+import { useOpenPath } from '@/hooks/use-open-path';
 import { useRead } from '@/hooks/use-read';
 import { useSheet } from '@/hooks/use-sheet';
 import { useWrite } from '@/hooks/use-write';
 import { LocationSheet } from './location-sheet';
+
+function Workings({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const openPath = useOpenPath();
+  return (
+    <>
+      <StorageBar locationId={id} />
+      <RowGroup>
+        <Row
+          hasChevron
+          icon="speedometer"
+          title={t('dashboard.title')}
+          onPress={() => openPath('/dashboard', id)}
+        />
+        <Row
+          hasChevron
+          icon="cloud-upload"
+          title={t('sources.title')}
+          onPress={() => openPath('/sources', id)}
+        />
+      </RowGroup>
+    </>
+  );
+}
 
 export function LocationDetail({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
@@ -35,6 +62,7 @@ export function LocationDetail({ id }: { id: string }): ReactElement {
               { label: t('locations.storage_limit'), value: format.number(location.storageLimitMb) },
             ]}
           />
+          {!location.archivedAt && <Workings id={id} />}
           <Inline>
             <Button
               grow

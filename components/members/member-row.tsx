@@ -25,7 +25,7 @@ interface Props {
   today: string;
 }
 
-function LastContact({ member, today }: Props): ReactElement {
+function LastContact({ member, today }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const me = useMe();
@@ -39,7 +39,8 @@ function LastContact({ member, today }: Props): ReactElement {
       </Text>
     );
   if (!lastOutcome || !lastContactOn)
-    return (
+    // A regular needs no call.
+    return member.status === 'active' && !member.slipping ? null : (
       <Text variant="detail" tone={isDue ? 'warning' : 'muted'}>
         {t('members.never_contacted')}
       </Text>

@@ -16,5 +16,5 @@ export function Badge({ label, tone = 'muted' }: { label: string; tone?: Tone })
 
 const washes = tokenStyles('backgroundColor', wash);
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: space.tight, paddingVertical: 3, borderRadius: corner.round },
+  badge: { maxWidth: '100%', paddingHorizontal: space.tight, paddingVertical: 3, borderRadius: corner.round },
 });

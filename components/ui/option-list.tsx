@@ -34,9 +34,11 @@ export function OptionList<Value extends string | number>({
   const { t } = useTranslation();
   const [search, setSearch] = useState<string>();
   const [shown, setShown] = useState(PAGE_SIZE);
+  // The chosen one comes first where it would be past the first page.
+  const farChoice = options.slice(PAGE_SIZE).filter((option) => option.value === value);
   const found = search
     ? options.filter(({ label, detail = '' }) => folded(`${label} ${detail}`).includes(folded(search)))
-    : options;
+    : [...new Set([...farChoice, ...options])];
   return (
     <>
       {options.length >= SEARCH_FROM && (

@@ -44,6 +44,8 @@ export function Screen({ children, footer, isFullWidth, ...heading }: ScreenProp
   return (
     <Stack grow>
       <KeyboardAwareScrollView
+        // So that a keyboard can scroll a page that has no controls.
+        tabIndex={0}
         bottomOffset={space.wide}
         keyboardShouldPersistTaps="handled"
         refreshControl={<PullToRefresh />}

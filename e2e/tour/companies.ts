@@ -28,7 +28,9 @@ export const COMPANIES = {
   async empty(server: TestServer) {
     const { id } = await server.addLocation();
     for (const login of Object.values(LOGINS))
-      await server.write((work) => addPerson(work, { ...login, locationIds: login.studios.length ? [id] : [] }));
+      await server.write((work) =>
+        addPerson(work, { ...login, locationIds: login.studios.length ? [id] : [] }),
+      );
   },
 
   /** The sample chain in Spanish, with 40 more locations, names of 60 characters and a deleted account. */

@@ -6,7 +6,10 @@ declare const axe: typeof import('axe-core');
 /** Counts the requests under way. Writes are sent astray and no other app opens, so that any button may be pressed. */
 export function watchRequests() {
   Object.assign(window, { tour: { requests: 0 }, open: () => null });
-  navigation.addEventListener('navigate', (event) => event.destination.url.startsWith('http') || event.preventDefault());
+  navigation.addEventListener(
+    'navigate',
+    (event) => event.destination.url.startsWith('http') || event.preventDefault(),
+  );
   const { open } = XMLHttpRequest.prototype;
   XMLHttpRequest.prototype.open = function (method, url) {
     tour.requests++;
@@ -31,7 +34,10 @@ export async function readFront() {
   const sheets = shown('[aria-modal=true]');
   const front = sheets.at(-1) ?? document.body;
   const nameOf = (control: HTMLElement) =>
-    (control.ariaLabel ?? control.innerText.split('\n').find((line) => /\p{Ll}/u.test(line)) ?? '').replace(/\d+/g, '0');
+    (control.ariaLabel ?? control.innerText.split('\n').find((line) => /\p{Ll}/u.test(line)) ?? '').replace(
+      /\d+/g,
+      '0',
+    );
   const controls = shown('[role=button], [role=tab]', front).filter(
     (control) => !control.closest('[aria-disabled=true], [role=alert]'),
   );
@@ -41,12 +47,19 @@ export async function readFront() {
 
   return {
     address: location.pathname + location.search,
+    locationId:
+      Object.values<string>(JSON.parse(localStorage.getItem('location') ?? '{}').state ?? {})[0] ?? 'all',
     title: document.title,
     sheets: sheets.length,
     heading: shown('[role=heading]', front)[0]?.innerText ?? '',
-    lines: [...front.innerText.split('\n'), ...shown('[aria-label]', front).map(({ ariaLabel }) => ariaLabel!)],
+    lines: [
+      ...front.innerText.split('\n'),
+      ...shown('[aria-label]', front).map(({ ariaLabel }) => ariaLabel!),
+    ],
     // The days of a week are tabs too, named with a comma.
-    chosenTabs: shown('[role=tab][aria-selected=true]', front).map(nameOf).filter((name) => !name.includes(',')),
+    chosenTabs: shown('[role=tab][aria-selected=true]', front)
+      .map(nameOf)
+      .filter((name) => !name.includes(',')),
     controls: controls.map((control) => {
       let depth = 0;
       for (let parent = control.parentElement; parent; parent = parent.parentElement) depth++;

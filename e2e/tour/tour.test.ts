@@ -24,7 +24,9 @@ const ROLES = {
 
 const screenPaths = readdirSync('app', { recursive: true, encoding: 'utf8' })
   .filter((file) => file.endsWith('screens.ts'))
-  .flatMap((file) => [...readFileSync(`app/${file}`, 'utf8').matchAll(/path: '([\w/-]+?)(?:\/:section\?)?'/g)])
+  .flatMap((file) => [
+    ...readFileSync(`app/${file}`, 'utf8').matchAll(/path: '([\w/-]+?)(?:\/:section\?)?'/g),
+  ])
   .map(([, path]) => path!);
 
 for (const [role, { person, reaches }] of Object.entries(ROLES)) {

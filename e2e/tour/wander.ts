@@ -12,7 +12,8 @@ interface Place {
 const ID = /[0-9a-f]{8}-[0-9a-f-]{27}/g;
 // Its sheet is opened, but nothing in it is chosen, which would change what every other screen shows.
 const SWITCHES_LOCATION = /^(Switch location|Cambiar de centro)/;
-const LEADS_NOWHERE = /^(Sign out|Back|Close|Cancel|Hide|Show more|Cerrar( sesión)?|Atrás|Cancelar|Ocultar|Ver más)$|^(Previous|Next)|(anterior|siguiente)$/i;
+const LEADS_NOWHERE =
+  /^(Sign out|Back|Close|Cancel|Hide|Show more|Cerrar( sesión)?|Atrás|Cancelar|Ocultar|Ver más)$|^(Previous|Next)|(anterior|siguiente)$/i;
 // The rest of a list is passed over once this many of its rows have led nowhere new.
 const DULL_ROWS = 2;
 
@@ -23,31 +24,37 @@ function placeOf({ address, title, sheets, chosenTabs, heading, controls }: Fron
   return isPhrase(heading) ? heading : [...new Set(controls.map(({ name }) => name).filter(isPhrase))].join();
 }
 
+const linkTo = ({ address, locationId }: Front) =>
+  `${address}${address.includes('?') ? '&' : '?'}at=${locationId}`;
+
 /** Presses each kind of control, and stops once at every screen and sheet that they lead to. */
 export async function wander(page: Page, stopAt: (front: Front) => Promise<void>) {
   const app = await steer(page);
   const seen = new Set([placeOf(app.front)]);
   const pressedInFrame = new Set<string>();
-  const screens: Place[] = [{ front: app.front, address: app.front.address, presses: [] }];
+  const screens: Place[] = [{ front: app.front, address: linkTo(app.front), presses: [] }];
 
   /** Tries the quickest way back first. */
   async function reach(name: string, { front, address, presses }: Place) {
-    const isThere = () =>
-      placeOf(app.front) === placeOf(front) && app.front.controls.some((control) => control.name === name);
-    await app.closeSheets(front.sheets);
-    for (const goTo of [app.jump, app.reload]) {
-      if (isThere()) break;
-      if (goTo === app.reload) console.log('RELOAD', name, '|', placeOf(front), '<-', placeOf(app.front));
+    const isThere = () => placeOf(app.front) === placeOf(front);
+    const isInReach = () => isThere() && app.front.controls.some((control) => control.name === name);
+    async function retrace(goTo: typeof app.jump) {
       await goTo(address);
       await app.closeSheets(0);
       for (const step of presses) await app.press(step);
     }
-    return isThere();
+    await app.closeSheets(front.sheets);
+    if (!isInReach() || app.front.locationId !== front.locationId) await retrace(app.jump);
+    if (!isThere()) console.log('RELOAD', name, '|', placeOf(front), '<-', placeOf(app.front));
+    if (!isThere()) await retrace(app.reload);
+    return isInReach();
   }
 
   async function explore(here: Place) {
     const dullness = new Map<string, number>();
-    for (const { name, look, isInFrame } of new Map(here.front.controls.map((each) => [each.name, each])).values()) {
+    for (const { name, look, isInFrame } of new Map(
+      here.front.controls.map((each) => [each.name, each]),
+    ).values()) {
       const list = isPhrase(name) ? name : look;
       if (LEADS_NOWHERE.test(name) || (dullness.get(list) ?? 0) >= DULL_ROWS) continue;
       if (isInFrame && pressedInFrame.has(name)) continue;
@@ -62,9 +69,9 @@ export async function wander(page: Page, stopAt: (front: Front) => Promise<void>
       seen.add(placeOf(front));
       await stopAt(front);
       const found =
-        front.address === here.front.address || front.sheets > 0
+        linkTo(front) === linkTo(here.front) || front.sheets > 0
           ? { front, address: here.address, presses: [...here.presses, name] }
-          : { front, address: front.address, presses: [] };
+          : { front, address: linkTo(front), presses: [] };
       if (front.sheets === 0) screens.push(found);
       else if (!SWITCHES_LOCATION.test(name)) await explore(found);
     }

@@ -41,7 +41,13 @@ export function SwitchField({ label, hint, error, disabled, value = false, onCha
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: size.touch, paddingVertical: space.hair, flexDirection: 'row', alignItems: 'center', gap: space.snug },
+  line: {
+    minHeight: size.touch,
+    paddingVertical: space.hair,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.snug,
+  },
   track: { width: 48, padding: 3, borderRadius: corner.round, backgroundColor: color.line },
   on: { alignItems: 'flex-end', backgroundColor: ink.accent },
   thumb: { width: 22, height: 22, borderRadius: corner.round, backgroundColor: ink.plain },
