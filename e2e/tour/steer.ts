@@ -3,6 +3,8 @@ import { focusControl, readFront, watchRequests } from './in-page';
 
 export type Front = Awaited<ReturnType<typeof readFront>>;
 
+type Spot = Pick<Front, 'address' | 'locationId'>;
+
 /** Works the app by keyboard. After each move, `front` is what it shows. */
 export async function steer(page: Page) {
   const session = await page.evaluate(() => localStorage.getItem('session'));
@@ -33,7 +35,8 @@ export async function steer(page: Page) {
     },
 
     /** As the browser's Forward button would, which is far quicker than loading the app again. */
-    async jump(address: string) {
+    async jump({ address, locationId }: Spot) {
+      if (locationId !== app.front.locationId) return app.reload({ address, locationId });
       await app.closeSheets(0);
       await page.evaluate((to) => {
         history.pushState(null, '', to);
@@ -42,17 +45,17 @@ export async function steer(page: Page) {
       await look();
     },
 
-    async reload(address: string) {
+    async reload({ address, locationId }: Spot) {
       await page.evaluate((kept) => {
         localStorage.clear();
         if (kept) localStorage.setItem('session', kept);
       }, session);
-      await page.goto(address);
+      await page.goto(locationId ? `${address}${address.includes('?') ? '&' : '?'}at=${locationId}` : address);
       await page.getByRole('heading').first().waitFor();
       await look();
     },
   };
 
-  await app.reload(page.url());
+  await app.reload({ address: page.url(), locationId: undefined });
   return app;
 }

@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 import { isPhrase } from './phrases';
 import { steer, type Front } from './steer';
 
-/** A screen or sheet, and the way there: an address, then the names of the controls to press. */
+/** A screen or sheet, and the way there: a screen with an address, then the names of the controls to press. */
 interface Place {
   front: Front;
-  address: string;
+  start: Front;
   presses: string[];
 }
 
@@ -24,28 +24,24 @@ function placeOf({ address, title, sheets, chosenTabs, heading, controls }: Fron
   return isPhrase(heading) ? heading : [...new Set(controls.map(({ name }) => name).filter(isPhrase))].join();
 }
 
-const linkTo = ({ address, locationId }: Front) =>
-  `${address}${address.includes('?') ? '&' : '?'}at=${locationId}`;
-
 /** Presses each kind of control, and stops once at every screen and sheet that they lead to. */
 export async function wander(page: Page, stopAt: (front: Front) => Promise<void>) {
   const app = await steer(page);
   const seen = new Set([placeOf(app.front)]);
   const pressedInFrame = new Set<string>();
-  const screens: Place[] = [{ front: app.front, address: linkTo(app.front), presses: [] }];
+  const screens: Place[] = [{ front: app.front, start: app.front, presses: [] }];
 
   /** Tries the quickest way back first. */
-  async function reach(name: string, { front, address, presses }: Place) {
+  async function reach(name: string, { front, start, presses }: Place) {
     const isThere = () => placeOf(app.front) === placeOf(front);
     const isInReach = () => isThere() && app.front.controls.some((control) => control.name === name);
     async function retrace(goTo: typeof app.jump) {
-      await goTo(address);
+      await goTo(start);
       await app.closeSheets(0);
       for (const step of presses) await app.press(step);
     }
     await app.closeSheets(front.sheets);
     if (!isInReach() || app.front.locationId !== front.locationId) await retrace(app.jump);
-    if (!isThere()) console.log('RELOAD', name, '|', placeOf(front), '<-', placeOf(app.front));
     if (!isThere()) await retrace(app.reload);
     return isInReach();
   }
@@ -69,9 +65,9 @@ export async function wander(page: Page, stopAt: (front: Front) => Promise<void>
       seen.add(placeOf(front));
       await stopAt(front);
       const found =
-        linkTo(front) === linkTo(here.front) || front.sheets > 0
-          ? { front, address: here.address, presses: [...here.presses, name] }
-          : { front, address: linkTo(front), presses: [] };
+        (front.address === here.front.address && front.locationId === here.front.locationId) || front.sheets > 0
+          ? { front, start: here.start, presses: [...here.presses, name] }
+          : { front, start: front, presses: [] };
       if (front.sheets === 0) screens.push(found);
       else if (!SWITCHES_LOCATION.test(name)) await explore(found);
     }
