@@ -1,3 +1,5 @@
+import { deleteAccount } from '@bellwether/contract/profile/routes';
+import { say, startDm } from '../server/test/support/chat';
 import { aPhoto } from '../server/test/support/files';
 import { expect, test } from './support/fixtures';
 
@@ -35,4 +37,16 @@ test('an account is deleted with its password, unless it is the last admin', asy
     await sheet.button('Delete my account').click();
     await expect(alert(outcome)).toBeVisible();
   }
+});
+
+test("a deleted account's messages stay, under a name in the reader's language", async ({
+  company: { server, manager, desk },
+  open,
+}) => {
+  const thread = await startDm(desk, manager);
+  await say(desk, thread, 'Former teammate');
+  await desk.call(deleteAccount, { password: desk.password });
+  const { screen } = await open(server, manager, `/chat/${thread.id}`, { locale: 'es-ES' });
+  await expect(screen.text('Alguien que se fue')).toBeVisible();
+  await expect(screen.text('Former teammate')).toBeVisible();
 });

@@ -48,6 +48,18 @@ export function ConfirmSheet({
   );
 }
 
+export function DiscardSheet(props: Pick<Props, 'onConfirm' | 'onClose'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ConfirmSheet
+      {...props}
+      title={t('common.discard_title')}
+      message={t('common.discard_message')}
+      confirmLabel={t('common.discard')}
+    />
+  );
+}
+
 /** A destructive button that asks first. */
 export function ConfirmButton({
   title,

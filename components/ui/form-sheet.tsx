@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Submittable } from '@/hooks/use-schema-form';
 import { useSheet } from '@/hooks/use-sheet';
 import { Button } from './button';
-import { ConfirmSheet } from './confirm';
+import { DiscardSheet } from './confirm';
 import { SubmitContext } from './fields/text-field';
 import { Sheet, type SheetProps } from './sheet';
 
@@ -38,15 +38,7 @@ export function FormSheet({
       }
     >
       <SubmitContext value={form.submit}>{children}</SubmitContext>
-      {discard.isOpen && (
-        <ConfirmSheet
-          title={t('common.discard_title')}
-          message={t('common.discard_message')}
-          confirmLabel={t('common.discard')}
-          onConfirm={onClose}
-          onClose={discard.close}
-        />
-      )}
+      {discard.isOpen && <DiscardSheet onConfirm={onClose} onClose={discard.close} />}
     </Sheet>
   );
 }

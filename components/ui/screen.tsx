@@ -6,6 +6,9 @@ import { PullToRefresh } from './refresh';
 import { Inline, Stack } from './stack';
 import { Text } from './text';
 
+// A longer one would fill a small phone's screen at full size.
+const LONG_TITLE = 28;
+
 interface HeadingProps {
   title?: string;
   subtitle?: string;
@@ -20,7 +23,7 @@ function Heading({ title, subtitle, leading, actions }: HeadingProps): ReactElem
     <Inline gap="snug">
       {leading}
       <Stack grow>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={title.length > LONG_TITLE ? 'section' : 'title'}>
           {title}
         </Text>
         {subtitle ? <Text tone="muted">{subtitle}</Text> : null}

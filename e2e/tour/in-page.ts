@@ -47,8 +47,7 @@ export async function readFront() {
 
   return {
     address: location.pathname + location.search,
-    locationId:
-      Object.values<string>(JSON.parse(localStorage.getItem('location') ?? '{}').state ?? {})[0],
+    locationId: Object.values<string>(JSON.parse(localStorage.getItem('location') ?? '{}').state ?? {})[0],
     title: document.title,
     sheets: sheets.length,
     heading: shown('[role=heading]', front)[0]?.innerText ?? '',

@@ -50,7 +50,9 @@ export async function steer(page: Page) {
         localStorage.clear();
         if (kept) localStorage.setItem('session', kept);
       }, session);
-      await page.goto(locationId ? `${address}${address.includes('?') ? '&' : '?'}at=${locationId}` : address);
+      await page.goto(
+        locationId ? `${address}${address.includes('?') ? '&' : '?'}at=${locationId}` : address,
+      );
       await page.getByRole('heading').first().waitFor();
       await look();
     },

@@ -65,7 +65,8 @@ export async function wander(page: Page, stopAt: (front: Front) => Promise<void>
       seen.add(placeOf(front));
       await stopAt(front);
       const found =
-        (front.address === here.front.address && front.locationId === here.front.locationId) || front.sheets > 0
+        (front.address === here.front.address && front.locationId === here.front.locationId) ||
+        front.sheets > 0
           ? { front, start: here.start, presses: [...here.presses, name] }
           : { front, start: front, presses: [] };
       if (front.sheets === 0) screens.push(found);

@@ -1,4 +1,5 @@
 import type { ErrorBody } from '@bellwether/contract/errors';
+import { FORMER_TEAMMATE } from '@bellwether/contract/profile/schemas';
 import { create } from 'axios';
 import { ApiError, unreachable } from '@/src/api/api-error';
 import { i18n } from '@/src/i18n';
@@ -8,6 +9,11 @@ const TIMEOUT_MS = 15_000;
 const FILE_TIMEOUT_MS = 10 * 60_000;
 
 const client = create({ validateStatus: null });
+
+/** A deleted account's name is stored in English, and can stand in any record. */
+function translateName(key: string, value: unknown): unknown {
+  return value === FORMER_TEAMMATE && /name$/i.test(key) ? i18n.t('profile.former_teammate') : value;
+}
 
 export function axiosTransport(defaultAddress: () => string): Transport {
   return async ({ method, path, query, body, token, isBinary, onProgress, timeoutMs, serverAddress }) => {
@@ -20,6 +26,7 @@ export function axiosTransport(defaultAddress: () => string): Transport {
         data: method === 'GET' ? undefined : (body ?? {}),
         headers: { 'Accept-Language': i18n.language, ...(token && { Authorization: `Bearer ${token}` }) },
         responseType: isBinary ? 'arraybuffer' : 'json',
+        parseReviver: i18n.language === 'en' ? undefined : translateName,
         timeout: timeoutMs ?? (isBinary || body instanceof FormData ? FILE_TIMEOUT_MS : TIMEOUT_MS),
         onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
       })

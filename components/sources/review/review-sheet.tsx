@@ -5,7 +5,7 @@ import type { Source } from '@bellwether/contract/sources/schemas';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
-import { ConfirmSheet } from '@/components/ui/confirm';
+import { DiscardSheet } from '@/components/ui/confirm';
 import { Loaded } from '@/components/ui/loaded';
 import { Sheet } from '@/components/ui/sheet';
 import { useImport, usePreview, type ExportOrigin } from '@/hooks/use-import';
@@ -102,15 +102,7 @@ export function ReviewSheet({ source, origin, onImported, onClose, children }: P
           </>
         )}
       </Loaded>
-      {discard.isOpen && (
-        <ConfirmSheet
-          title={t('common.discard_title')}
-          message={t('common.discard_message')}
-          confirmLabel={t('common.discard')}
-          onConfirm={onClose}
-          onClose={discard.close}
-        />
-      )}
+      {discard.isOpen && <DiscardSheet onConfirm={onClose} onClose={discard.close} />}
     </Sheet>
   );
 }

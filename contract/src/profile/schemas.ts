@@ -3,6 +3,9 @@ import { NewPassword, Password } from '../auth/schemas';
 import { Language } from '../language';
 import { Id, Instant, Name } from '../primitives';
 
+/** The name of a deleted account. */
+export const FORMER_TEAMMATE = 'Former teammate';
+
 export const ProfileChanges = z.object({ name: Name, language: Language.nullable() }).partial();
 export type ProfileChanges = z.infer<typeof ProfileChanges>;
 

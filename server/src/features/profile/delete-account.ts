@@ -1,4 +1,5 @@
 import type { User } from '@bellwether/contract/auth/schemas';
+import { FORMER_TEAMMATE } from '@bellwether/contract/profile/schemas';
 import type { Job, Reading } from '../../core/runtime';
 import { transact } from '../../core/transact';
 import { endSessionsOf, loadUser, requireOwnPassword } from '../auth';
@@ -13,7 +14,7 @@ export const eraseAccount: Job<{ userId: string }> = {
       await work.db
         .updateTable('users')
         .set({
-          name: 'Former teammate',
+          name: FORMER_TEAMMATE,
           email: `${userId}@deleted.invalid`,
           photoUrl: null,
           passwordHash: null,
