@@ -23,6 +23,22 @@ test('someone sets a photo, signs another device out, and changes language', asy
   await expect(screen.button('Eliminar mi cuenta')).toBeVisible();
 });
 
+test('a new password signs the other devices out, and this one stays where it is', async ({
+  company: { server, desk },
+  open,
+}) => {
+  const other = await open(server, desk);
+  const { screen, sheet, alert } = await open(server, desk, '/profile');
+  await screen.row('Change password').click();
+  await sheet.field('Current password').fill(desk.password);
+  await sheet.field('New password').fill('tidy-otter-lantern');
+  await sheet.button('Save').click();
+  await expect(alert('Password changed')).toBeVisible();
+  await expect(other.screen.button('Sign in')).toBeVisible();
+  await screen.row('Signed-in devices').click();
+  await expect(screen.getByText('This device', { exact: true })).toBeVisible();
+});
+
 test('an account is deleted with its password, unless it is the last admin', async ({
   company: { server, admin, desk },
   open,

@@ -5,6 +5,7 @@ import { timeoutManager } from '@tanstack/react-query';
 import { configure, render, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { fork } from 'node:child_process';
+import { once } from 'node:events';
 import { App } from '@/app/app';
 import { linking } from '@/app/navigation/linking';
 import { screens } from '@/app/navigation/screens';
@@ -19,6 +20,8 @@ import { SCREEN_CASES, type ScreenCase } from './screen-cases';
 
 // The presets have no XMLHttpRequest, so requests go through Node.
 jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
+// React takes a stack trace for each element, and jest makes them 100 deep.
+Error.stackTraceLimit = 10;
 configure({ asyncUtilTimeout: 20_000 });
 // The cache's week-long timers would keep jest running.
 timeoutManager.setTimeoutProvider({
@@ -53,7 +56,10 @@ beforeAll(async () => {
   const { locations } = await services.api.call(getMe, {});
   locationId = locations.find(({ name }) => name === STUDIOS.harbor.name)!.id;
 });
-afterAll(() => server.disconnect());
+afterAll(async () => {
+  server.disconnect();
+  await once(server, 'exit');
+});
 afterEach(wipeQueryCache);
 
 async function idOf([route, wanted]: NonNullable<ScreenCase['of']>) {
