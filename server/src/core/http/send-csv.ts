@@ -12,7 +12,9 @@ async function* asText(batches: Iterable<CsvRow[]> | AsyncIterable<CsvRow[]>): A
       bom: isFirst,
       escape_formulas: true,
       // A negative number starts like a formula, but must stay a number.
-      cast: { number: (value) => ({ value: String(value), escape_formulas: false }) },
+      cast: {
+        number: (value) => (value < 0 ? { value: String(value), escape_formulas: false } : String(value)),
+      },
     });
     isFirst = false;
   }
