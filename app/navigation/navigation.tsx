@@ -15,6 +15,7 @@ import { screens } from './screens';
 import { TabBar } from './tab-bar';
 
 const Tabs = createBottomTabNavigator();
+const staffScreens = screens.filter(({ access }) => access !== 'newcomer');
 
 const theme: Theme = {
   ...DarkTheme,
@@ -35,7 +36,7 @@ export function Navigation(): ReactElement {
   const [isReady, setIsReady] = useState(false);
   // Staff keep every screen's address, so that one they may not open says so. Once a newcomer is let in,
   // their own screens go, and the navigator falls back to the first tab.
-  const reachable = can(useMe(), 'staff') ? screens.filter(({ access }) => access !== 'newcomer') : allowed;
+  const reachable = can(useMe(), 'staff') ? staffScreens : allowed;
 
   return (
     <NavigationContainer

@@ -1,6 +1,6 @@
 import { daysOfWeek, isAwayOn } from '@bellwether/contract/schedule/rules';
 import type { Week } from '@bellwether/contract/schedule/schemas';
-import { Fragment, useDeferredValue, type ReactElement } from 'react';
+import { Fragment, memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
@@ -21,7 +21,7 @@ interface Props {
   onOpen: (shiftId: string) => void;
 }
 
-function Days({ week, weekStart, day: chosen, today, onOpen }: Props): ReactElement[] {
+const Days = memo(function Days({ week, weekStart, day: chosen, today, onOpen }: Props): ReactElement[] {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useScheduleWords();
@@ -54,7 +54,7 @@ function Days({ week, weekStart, day: chosen, today, onOpen }: Props): ReactElem
   return daysOfWeek(weekStart)
     .filter((day) => day >= chosen && day <= (lastDay ?? day))
     .map(renderDay);
-}
+});
 
 /** The week on a phone: a strip of days, over the shifts from the chosen day on. */
 export function DayList(props: Props): ReactElement {

@@ -1,8 +1,8 @@
 import { moveTask } from '@bellwether/contract/tasks/routes';
 import type { BoardWithCards } from '@bellwether/contract/tasks/schemas';
 import { selectionAsync } from 'expo-haptics';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useDeferredValue, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -19,6 +19,7 @@ import {
   CARD_WIDTH,
   cardPitch,
   COLUMN_GAP,
+  COLUMN_WIDTH,
   withMove,
   type BoardColumn,
 } from './geometry';
@@ -69,6 +70,8 @@ export function BoardCanvas({
   const [{ width, height }, setFrame] = useState({ width: 0, height: 0 });
   const { run: onMove, pending } = useEagerWrite(moveTask);
   const columns = pending.reduce(withMove, board.columns);
+  // The columns in view are drawn first.
+  const drawnColumns = useDeferredValue(Infinity, Math.ceil(window.width / COLUMN_WIDTH));
 
   const corner = useSharedValue({ x: 0, y: 0 });
   const [drag] = useState(() => createDrag(corner));
@@ -91,7 +94,7 @@ export function BoardCanvas({
         onScroll={({ nativeEvent }) => drag.noteScroll(SIDEWAYS, nativeEvent.contentOffset.x)}
         contentContainerStyle={styles.columns}
       >
-        {(heldColumns ?? columns).map((column) => (
+        {(heldColumns ?? columns).slice(0, drawnColumns).map((column) => (
           <ColumnView
             key={column.id}
             column={column}
@@ -121,5 +124,7 @@ export function BoardCanvas({
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden', marginBottom: BOARD_MARGIN / 2 },
   columns: { alignItems: 'flex-start', gap: COLUMN_GAP, paddingHorizontal: BOARD_MARGIN },
-  inTheAir: { position: 'absolute', width: CARD_WIDTH, pointerEvents: 'none' },
+  inTheAir: { position: 'absolute', width: CARD_WIDTH, pointerEvents: 'none',
+    // On a layer of its own, it moves without the board being painted again.
+    ...Platform.select<object>({ web: { willChange: 'transform' } }) },
 });

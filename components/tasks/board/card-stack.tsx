@@ -1,5 +1,5 @@
 import type { Card } from '@bellwether/contract/tasks/schemas';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type NativeScrollEvent, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -75,6 +75,7 @@ export function CardStack({
 }: CardStackProps): ReactElement {
   const { id, name, tasks } = column;
   const [scrolledPast, setScrolledPast] = useState(0);
+  const spare = useDeferredValue(SPARE_CARDS, 0);
   const lifted = useStore(drag.store, ({ card }) => (card?.columnId === id ? card : undefined));
   const gap = useStore(drag.store, ({ over }) => (over?.columnId === id ? over.position : undefined));
   const gesture = useMemo(() => dragGesture(drag, id), [drag, id]);
@@ -83,7 +84,7 @@ export function CardStack({
   const places = tasks.length - (lifted ? 1 : 0) + (gap === undefined ? 0 : 1);
 
   function renderCard(card: Card, index: number): ReactElement | never[] {
-    const isNear = index >= scrolledPast - SPARE_CARDS && index <= scrolledPast + cardsInView + SPARE_CARDS;
+    const isNear = index >= scrolledPast - spare && index < scrolledPast + cardsInView + spare;
     if (!isNear && card !== lifted) return [];
     const amongOthers = index > liftedIndex ? index - 1 : index;
     const position = gap !== undefined && amongOthers >= gap ? amongOthers + 1 : amongOthers;
