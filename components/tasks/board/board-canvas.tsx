@@ -124,7 +124,11 @@ export function BoardCanvas({
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden', marginBottom: BOARD_MARGIN / 2 },
   columns: { alignItems: 'flex-start', gap: COLUMN_GAP, paddingHorizontal: BOARD_MARGIN },
-  inTheAir: { position: 'absolute', width: CARD_WIDTH, pointerEvents: 'none',
+  inTheAir: {
+    position: 'absolute',
+    width: CARD_WIDTH,
+    pointerEvents: 'none',
     // On a layer of its own, it moves without the board being painted again.
-    ...Platform.select<object>({ web: { willChange: 'transform' } }) },
+    ...Platform.select<object>({ web: { willChange: 'transform' } }),
+  },
 });
