@@ -1,7 +1,9 @@
 import { sendMessage } from '@bellwether/contract/chat/events';
-import { expect } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
+import * as rights from '../../src/core/access/rights';
 import { endSessionsOf } from '../../src/features/auth';
 import { endSession } from '../../src/features/auth/sessions';
+import { removeMemberships } from '../../src/features/people';
 import { say, startDm, teamThreadOf } from '../support/chat';
 import { test } from '../support/fixtures';
 import { startTestServer } from '../support/test-server';
@@ -26,6 +28,39 @@ test('after sign-out that device gets no push, and a lost account gets nothing',
   await say(desk, dm, 'Still there?');
   expect([phone.connected, phone.heard('message:new').length]).toEqual([false, 1]);
 });
+
+/** Makes a change after a session has next been read, and before the answer arrives. */
+function overtakeNextRead(change: () => Promise<unknown>) {
+  const { findSessionHolder } = rights;
+  const spy = vi.spyOn(rights, 'findSessionHolder').mockImplementationOnce(async (db, sessionId) => {
+    const holder = await findSessionHolder(db, sessionId);
+    await change();
+    return holder;
+  });
+  onTestFinished(() => spy.mockRestore());
+}
+
+test('a session that ends during its handshake gets no socket', async ({ company: { server, desk } }) => {
+  overtakeNextRead(() => server.write((work) => endSessionsOf(work, desk.id)));
+  await expect(desk.connect()).rejects.toThrow('signed_out');
+});
+
+test.for(['its handshake', 'an earlier recheck'])(
+  'a socket hears nothing of a location that was lost during %s',
+  async (moment, { company: { server, harbor, desk } }) => {
+    const { live } = server.runtime;
+    const own = { userIds: [desk.id] };
+    const open = moment === 'its handshake' ? undefined : await desk.connect();
+    overtakeNextRead(() => server.write((work) => removeMemberships(work, { userId: desk.id })));
+    if (open) await live.recheckAccess(own);
+    const socket = open ?? (await desk.connect());
+
+    live.broadcast({ locationId: harbor.id }, 'thread:update', { threadId: "the location's" });
+    live.broadcast(own, 'thread:update', { threadId: 'their own' });
+    await expect.poll(() => socket.heard('thread:update').at(-1)).toEqual({ threadId: 'their own' });
+    expect(socket.heard('thread:update')).not.toContainEqual({ threadId: "the location's" });
+  },
+);
 
 test("a socket outlives its token's expiry only by presenting a new one", async ({
   company: { server, desk, colleague },

@@ -2,7 +2,8 @@ import { languageFor } from '@bellwether/contract/language';
 import { DONE } from '@bellwether/contract/primitives';
 import type { Acknowledgement } from '@bellwether/contract/socket-events';
 import type { Server, Socket } from 'socket.io';
-import { authenticate, requireSessionHolder } from '../access/authenticate';
+import { authenticate } from '../access/authenticate';
+import { findSessionHolder } from '../access/rights';
 import { MINUTE_MS } from '../calendar';
 import { explainFailure } from '../explain-failure';
 import { notFound, signedOut, tooOften } from '../refusal';
@@ -46,7 +47,8 @@ function attend(socket: Socket, runtime: Runtime, { sessionId }: Actor, firstExp
     const endpoint = endpoints.find(({ event }) => event.name === name);
     if (!endpoint) throw notFound();
     if (scope.now >= expiresAt) throw signedOut();
-    const actor = await requireSessionHolder(scope, sessionId);
+    const actor = await findSessionHolder(scope.db, sessionId);
+    if (!actor) throw signedOut();
     return endpoint.handle(admit(scope, actor, endpoint.event.access), payload, socket);
   }
 
@@ -63,7 +65,7 @@ function attend(socket: Socket, runtime: Runtime, { sessionId }: Actor, firstExp
 
 export function acceptSockets(io: Server, runtime: Runtime): void {
   io.use((socket, next) => {
-    authenticate(openScope(runtime), socket.handshake.auth.token).then(
+    authenticate(openScope(runtime), socket.handshake.auth.token, runtime.live.findHolder).then(
       (handshake) => {
         socket.data = { sessionId: handshake.actor.sessionId, handshake };
         next();

@@ -3,10 +3,10 @@ import type { Topic } from '@bellwether/contract/topics';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Server } from 'socket.io';
 import type { UserSockets } from '../../ports/push-gateway';
-import { findSessionHolder } from '../access/rights';
 import type { Db } from '../database/open-database';
 import { createBroadcast, type Broadcast } from './broadcast';
 import { roomsOf, seat, type Audience } from './rooms';
+import { createSessionReader, type SessionReader } from './session-reader';
 
 const GATHER_MS = 50;
 
@@ -14,6 +14,8 @@ const GATHER_MS = 50;
 export interface Live extends UserSockets {
   broadcast: Broadcast;
   announce: (topic: Topic, audience: Audience) => void;
+  /** Who holds a session, for a socket that is about to take its rooms. */
+  findHolder: SessionReader['findHolder'];
   /** Reads these people's sessions and rights again: sockets change rooms or close, and screens follow. */
   recheckAccess: (audience: Audience) => Promise<void>;
   /** Drops this server's connections. Each app comes back, is checked afresh, and fetches what it missed. */
@@ -22,6 +24,7 @@ export interface Live extends UserSockets {
 
 export function createLive(io: Server, db: Db, log: FastifyBaseLogger): Live {
   const broadcast = createBroadcast(io);
+  const { findHolder, noteChange } = createSessionReader(db);
   const gathered = new Map<string, { audience: Audience; topics: Set<Topic> }>();
 
   function announceGathered(): void {
@@ -34,12 +37,13 @@ export function createLive(io: Server, db: Db, log: FastifyBaseLogger): Live {
   }
 
   async function recheckOwnSockets(rooms: string[]): Promise<void> {
+    noteChange(rooms);
     const sockets = [...io.sockets.sockets.values()].filter((socket) =>
       rooms.some((room) => socket.rooms.has(room)),
     );
     for (const socket of sockets) {
       // A socket whose rights can't be read is closed too; the app connects again.
-      const holder = await findSessionHolder(db, socket.data.sessionId).catch((err: unknown) =>
+      const holder = await findHolder(socket.data.sessionId).catch((err: unknown) =>
         log.warn({ err }, 'could not recheck a socket'),
       );
       if (!holder) socket.disconnect(true);
@@ -53,13 +57,17 @@ export function createLive(io: Server, db: Db, log: FastifyBaseLogger): Live {
 
   return {
     broadcast,
+    findHolder,
     emit: (userIds, name, data) => broadcast({ userIds }, name, data),
     announce(topic, audience) {
       if (gathered.size === 0) setTimeout(announceGathered, GATHER_MS).unref();
       const key = roomsOf(audience).join();
       gathered.set(key, { audience, topics: (gathered.get(key)?.topics ?? new Set<Topic>()).add(topic) });
     },
-    reconnectOwnSockets: () => io.sockets.sockets.forEach((socket) => socket.conn.close()),
+    reconnectOwnSockets() {
+noteChange('any');
+io.sockets.sockets.forEach((socket) => socket.conn.close());
+},
     recheckAccess(audience) {
       io.serverSideEmit('access:recheck', roomsOf(audience));
       return recheckOwnSockets(roomsOf(audience));

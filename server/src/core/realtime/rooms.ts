@@ -14,15 +14,18 @@ export function roomsOf(audience: Audience): string[] {
     : [locationRoom(audience.locationId), 'admins'];
 }
 
-/** Puts a socket in just the rooms that its person's rights allow. */
-export async function seat(socket: Socket, person: Rights & { id: string }): Promise<void> {
-  const rooms = [
-    socket.id,
-    userRoom(person.id),
-    ...person.grants.map((grant) => locationRoom(grant.locationId)),
-  ];
+type Person = Rights & { id: string };
+
+export function roomsAllowedTo(person: Person): string[] {
+  const rooms = [userRoom(person.id), ...person.grants.map((grant) => locationRoom(grant.locationId))];
   if (can(person, 'staff')) rooms.push('company');
   if (person.isAdmin) rooms.push('admins');
+  return rooms;
+}
+
+/** Puts a socket in just the rooms that its person's rights allow. */
+export async function seat(socket: Socket, person: Person): Promise<void> {
+  const rooms = [socket.id, ...roomsAllowedTo(person)];
   await socket.join(rooms);
   for (const room of socket.rooms) if (!rooms.includes(room)) await socket.leave(room);
 }
