@@ -8,6 +8,7 @@ import { seedSchedule } from './schedule';
 import { seedPaperwork } from './paperwork';
 import { seedPlans } from './plans';
 import { seedCompany, type SampleCompany } from './sample-company';
+import { HISTORY_DAYS } from './sample-members';
 import { seedSources } from './sources';
 import { seedTasks } from './tasks';
 import { seedToday } from './today';
@@ -27,9 +28,9 @@ const featureSeeds = [
   seedChat,
 ];
 
-/** Fills an empty database with a sample chain, whose history runs up to today. */
-export async function seed(work: Writing): Promise<SampleCompany> {
-  const company = await seedCompany(work);
+/** Fills an empty database with a sample chain, whose history runs up to today. Fewer days are quicker. */
+export async function seed(work: Writing, daysLived = HISTORY_DAYS): Promise<SampleCompany> {
+  const company = await seedCompany(work, daysLived);
   for (const seedFeature of featureSeeds) await seedFeature(work, company);
   return company;
 }

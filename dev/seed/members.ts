@@ -79,11 +79,17 @@ async function replayCalls(work: Writing, studio: SampleStudio, roster: Roster, 
   }
 }
 
-async function addVisits({ db }: Writing, { today }: SampleStudio, roster: Roster): Promise<void> {
+async function addVisits(
+  { db }: Writing,
+  { today }: SampleStudio,
+  roster: Roster,
+  days: number,
+): Promise<void> {
   await sql`
     insert into visits (member_id, visited_on)
-    select id, ${today}::date - unnest("visitsAgo")
-    from json_to_recordset(${JSON.stringify(roster)}) as member(id uuid, "visitsAgo" int[])
+    select id, ${today}::date - ago
+    from json_to_recordset(${JSON.stringify(roster)}) as member(id uuid, "visitsAgo" int[]), unnest("visitsAgo") as ago
+    where ago <= ${days}
   `.execute(db);
 }
 
@@ -101,8 +107,9 @@ async function addSales({ db }: Writing, studio: SampleStudio): Promise<void> {
   await db.insertInto('dailyMetrics').values(days).execute();
 }
 
-/** Lives through a year at each studio with the product's own rules, so that every figure agrees with its list. */
-export async function seedMembers(work: Writing, { studios }: SampleCompany): Promise<void> {
+/** Lives through the days at each studio with the product's own rules, so that every figure agrees with its list. */
+export async function seedMembers(work: Writing, { studios, daysLived }: SampleCompany): Promise<void> {
+  const daysOfVisits = daysLived + 30;
   for (const studio of Object.values(studios)) {
     const roster = sampleMembers(studio.key).map((member) => ({ ...member, id: randomUUID() }));
     await work.db
@@ -110,15 +117,15 @@ export async function seedMembers(work: Writing, { studios }: SampleCompany): Pr
       .set({
         lastSyncedAt: work.now,
         syncWay: 'pull',
-        visitsFrom: shiftDay(studio.today, -HISTORY_DAYS - 30),
+        visitsFrom: shiftDay(studio.today, -daysOfVisits),
       })
       .where('id', '=', studio.id)
       .execute();
     await addSales(work, studio);
-    for (const ago of SYNCS_AGO) {
+    for (const ago of SYNCS_AGO.filter((each) => each <= daysLived)) {
       await replaySync(work, studio, roster, ago);
       if (ago > 0) await replayCalls(work, studio, roster, ago);
     }
-    await addVisits(work, studio, roster);
+    await addVisits(work, studio, roster, daysOfVisits);
   }
 }

@@ -13,9 +13,11 @@ export interface SampleStudio extends StoredLocation {
 export interface SampleCompany {
   studios: Record<StudioKey, SampleStudio>;
   people: Record<PersonKey, string>;
+  /** How far back its syncs and calls go. */
+  daysLived: number;
 }
 
-export async function seedCompany(work: Writing): Promise<SampleCompany> {
+export async function seedCompany(work: Writing, daysLived: number): Promise<SampleCompany> {
   const { studios, people } = { studios: {}, people: {} } as SampleCompany;
   for (const key of Object.keys(STUDIOS) as StudioKey[]) {
     studios[key] = { ...(await addLocation(work, STUDIOS[key])), key, staffIds: [] };
@@ -25,5 +27,5 @@ export async function seedCompany(work: Writing): Promise<SampleCompany> {
     people[key] = await addPerson(work, { ...TEAM[key], locationIds: workplaces.map(({ id }) => id) });
     for (const studio of workplaces) studio.staffIds.push(people[key]);
   }
-  return { studios, people };
+  return { studios, people, daysLived };
 }

@@ -87,11 +87,14 @@ function sampleMember(studio: StudioKey, story: Story, index: number): SampleMem
   };
 }
 
-export function sampleMembers(studio: StudioKey): SampleMember[] {
+/** Kept, since a year's visits take a while to make up and the sample feed asks at every pull. */
+const rosters: Partial<Record<StudioKey, readonly SampleMember[]>> = {};
+
+export function sampleMembers(studio: StudioKey): readonly SampleMember[] {
   const stories = Object.entries(ROSTERS[studio]).flatMap(([story, count]) =>
     Array<Story>(count).fill(story as Story),
   );
-  return stories.map((story, index) => sampleMember(studio, story, index));
+  return (rosters[studio] ??= stories.map((story, index) => sampleMember(studio, story, index)));
 }
 
 export interface MemberState {

@@ -4,11 +4,9 @@ import { localDay } from '@bellwether/server/core/calendar';
 import type { Clock } from '@bellwether/server/ports/clock';
 import { FeedError, type StudioFeed } from '@bellwether/server/ports/studio-feed';
 import { STUDIOS, type StudioKey } from '../seed/logins';
-import { HISTORY_DAYS, sampleMembers, sampleSales, stateOf, type SampleMember } from '../seed/sample-members';
+import { HISTORY_DAYS, sampleMembers, sampleSales, stateOf } from '../seed/sample-members';
 
 export const SAMPLE_FEED_ORIGIN = 'https://booking.example.com';
-
-const rosters: Partial<Record<StudioKey, SampleMember[]>> = {};
 
 function rowsOf(kind: SourceKind, studio: StudioKey, today: string, daysBack: number): object[] {
   if (kind === 'sales') {
@@ -16,7 +14,7 @@ function rowsOf(kind: SourceKind, studio: StudioKey, today: string, daysBack: nu
       sampleSales(studio, day).map((amount) => ({ sale_date: day, amount })),
     );
   }
-  return (rosters[studio] ??= sampleMembers(studio)).flatMap((member): object[] => {
+  return sampleMembers(studio).flatMap((member): object[] => {
     const { externalId, name, email, phone, plan, dues, joinedAgo, visitsAgo } = member;
     const person = { client_id: externalId, name };
     if (kind === 'visits')

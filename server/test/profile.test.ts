@@ -34,7 +34,7 @@ test(
   async ({ onTestFinished }) => {
     const server = await startTestServer();
     onTestFinished(server.close);
-    await server.write(seed);
+    await server.write((work) => seed(work, 1));
     const admin = await server.signInAs(LOGINS.admin.email);
     const { rows: tables } = await sql<{
       tablename: string;

@@ -65,9 +65,9 @@ export function createLive(io: Server, db: Db, log: FastifyBaseLogger): Live {
       gathered.set(key, { audience, topics: (gathered.get(key)?.topics ?? new Set<Topic>()).add(topic) });
     },
     reconnectOwnSockets() {
-noteChange('any');
-io.sockets.sockets.forEach((socket) => socket.conn.close());
-},
+      noteChange('any');
+      io.sockets.sockets.forEach((socket) => socket.conn.close());
+    },
     recheckAccess(audience) {
       io.serverSideEmit('access:recheck', roomsOf(audience));
       return recheckOwnSockets(roomsOf(audience));
