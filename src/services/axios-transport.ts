@@ -10,9 +10,11 @@ const FILE_TIMEOUT_MS = 10 * 60_000;
 
 const client = create({ validateStatus: null });
 
-/** A deleted account's name is stored in English, and can stand in any record. */
+/** A deleted account's name is stored in English, and can stand in any record, or under the account's id. */
 function translateName(key: string, value: unknown): unknown {
-  return value === FORMER_TEAMMATE && /name$/i.test(key) ? i18n.t('profile.former_teammate') : value;
+  return value === FORMER_TEAMMATE && /name$|^[\da-f-]{36}$/i.test(key)
+    ? i18n.t('profile.former_teammate')
+    : value;
 }
 
 export function axiosTransport(defaultAddress: () => string): Transport {
