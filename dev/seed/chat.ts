@@ -99,9 +99,9 @@ export async function seedChat(writing: Writing, company: SampleCompany): Promis
       const speaker = await actingAs(work, company.people[key], after(work.now, -minutesAgo * MINUTE_MS));
       const { id } = await sendMessage(speaker, { clientId: randomUUID(), threadId, body });
       await readThread(speaker, threadId);
-      if (confirmedBy) await markMustRead(speaker, id, true);
+      if (confirmedBy) await markMustRead(speaker, { id, isMustRead: true });
       for (const reader of confirmedBy ?? [])
-        await confirmMustRead(await actingAs(work, company.people[reader]), id);
+        await confirmMustRead(await actingAs(work, company.people[reader]), { id });
     }
   }
   await work.db

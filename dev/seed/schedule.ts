@@ -73,7 +73,7 @@ async function seedWeeks(work: Writing, { people }: SampleCompany, studio: Sampl
   });
   for (const weeks of [-1, 0, 1]) {
     const weekStart = shiftDay(weekStartOf(studio.today, studio.firstWeekday), 7 * weeks);
-    await generateWeek(manager, template.id, weekStart);
+    await generateWeek(manager, { id: template.id, weekStart });
     await publishWeek(manager, { locationId: studio.id, weekStart });
   }
 }

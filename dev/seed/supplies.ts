@@ -59,17 +59,19 @@ export async function seedSupplies(work: Writing, { studios, people }: SampleCom
         locationId,
         quantity: item.lowStockAt + 4 * amount,
       });
-      await adjustStock(await onShift(1, 23, '18:40'), id, use);
-      await countStock(await onShift(2, 15, '20:05'), id, {
+      await adjustStock(await onShift(1, 23, '18:40'), { id, ...use });
+      await countStock(await onShift(2, 15, '20:05'), {
+        id,
         quantity: item.lowStockAt + 2 * amount,
         reason: '',
       });
-      await adjustStock(await onShift(0, 11, '11:30'), id, {
+      await adjustStock(await onShift(0, 11, '11:30'), {
+        id,
         delta: (lowAt?.includes(key) ? 1 : 4 + studioIndex) * amount,
         reason: 'Delivery',
       });
-      await adjustStock(await onShift(3, 7, '07:20'), id, { ...use, delta: -2 * amount });
-      await adjustStock(await onShift(1, 1, '17:55'), id, { ...use, delta: -2 * amount });
+      await adjustStock(await onShift(3, 7, '07:20'), { id, ...use, delta: -2 * amount });
+      await adjustStock(await onShift(1, 1, '17:55'), { id, ...use, delta: -2 * amount });
     }
   }
 }

@@ -165,7 +165,7 @@ async function seedRoutines(
       const isMissed = daysAgo === 3 && title === 'Closing checklist';
       for (const item of isMissed ? checklist.slice(0, 1) : checklist)
         await updateItem(person, { id, itemId: item.id, done: true });
-      if (!isMissed) await updateTask(person, id, { state: 'done' });
+      if (!isMissed) await updateTask(person, { id, state: 'done' });
     }
   }
   await runRoutinesAt(work, locationId);
@@ -201,7 +201,8 @@ async function seedRequests(
     'It runs all night.',
     'New cartridge, fitted: $140.',
   );
-  await convertRequest(dee, shower, {
+  await convertRequest(dee, {
+    id: shower,
     columnId: repairsColumnId,
     assigneeId: people.manager,
     dueDate: shiftDay(studios.harbor.today, 2),

@@ -1,5 +1,6 @@
+import type * as routes from '@bellwether/contract/access-requests/routes';
 import type { AccessRequest } from '@bellwether/contract/access-requests/schemas';
-import type { Role } from '@bellwether/contract/permissions';
+import type { Parsed } from '@bellwether/contract/route';
 import { conflict, notFound } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
 import { notify } from '../notifications';
@@ -37,8 +38,7 @@ async function decide(
 
 export async function approveAccess(
   work: Work,
-  id: string,
-  chosenRole: Role | undefined,
+  { id, role: chosenRole }: Parsed<typeof routes.approveAccess>,
 ): Promise<AccessRequest> {
   const request = await lockWaitingRequest(work, id);
   const role = chosenRole ?? request.requestedRole;
@@ -48,6 +48,9 @@ export async function approveAccess(
   return decide(work, request, 'approved');
 }
 
-export async function denyAccess(work: Work, id: string): Promise<AccessRequest> {
+export async function denyAccess(
+  work: Work,
+  { id }: Parsed<typeof routes.denyAccess>,
+): Promise<AccessRequest> {
   return decide(work, await lockWaitingRequest(work, id), 'denied');
 }

@@ -1,6 +1,8 @@
+import type * as routes from '@bellwether/contract/access-requests/routes';
 import type { AccessRequest, NewAccessRequest } from '@bellwether/contract/access-requests/schemas';
 import { can } from '@bellwether/contract/permissions';
 import { DONE, type Done } from '@bellwether/contract/primitives';
+import type { Parsed } from '@bellwether/contract/route';
 import { findHolders } from '../../core/access/rights';
 import { conflict, notFound } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
@@ -29,7 +31,10 @@ export async function requestAccess(work: Work, request: NewAccessRequest): Prom
   return selectAccessRequests(db).where('id', '=', id).executeTakeFirstOrThrow();
 }
 
-export async function cancelAccessRequest(work: Work, id: string): Promise<Done> {
+export async function cancelAccessRequest(
+  work: Work,
+  { id }: Parsed<typeof routes.cancelAccessRequest>,
+): Promise<Done> {
   const before = await work.db
     .deleteFrom('accessRequests')
     .where((row) => row.and({ id, userId: work.actor.id, state: 'pending' }))

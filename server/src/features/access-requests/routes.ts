@@ -9,7 +9,7 @@ export const endpoints: Endpoint[] = [
   serve(routes.listLocationNames, listLocationNames),
   serve(routes.listAccessRequests, listAccessRequests),
   serveWrite(routes.requestAccess, requestAccess),
-  serveWrite(routes.cancelAccessRequest, (work, { id }) => cancelAccessRequest(work, id)),
-  serveWrite(routes.approveAccess, (work, { id, role }) => approveAccess(work, id, role)),
-  serveWrite(routes.denyAccess, (work, { id }) => denyAccess(work, id)),
+  serveWrite(routes.cancelAccessRequest, cancelAccessRequest),
+  serveWrite(routes.approveAccess, approveAccess),
+  serveWrite(routes.denyAccess, denyAccess),
 ];

@@ -12,8 +12,8 @@ export const agreements: Feature = {
     serve(routes.listAgreements, listAgreements),
     serve(routes.getAgreement, (reading, { id }) => loadAgreement(reading, id)),
     serveWrite(routes.createAgreement, createAgreement),
-    serveWrite(routes.updateAgreement, (work, { id, ...changes }) => updateAgreement(work, id, changes)),
-    serveWrite(routes.deleteAgreement, (work, { id }) => deleteAgreement(work, id)),
+    serveWrite(routes.updateAgreement, updateAgreement),
+    serveWrite(routes.deleteAgreement, deleteAgreement),
   ],
   attachmentOwners: {
     agreement: {

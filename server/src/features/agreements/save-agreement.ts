@@ -1,5 +1,7 @@
+import type * as routes from '@bellwether/contract/agreements/routes';
 import type { Agreement, NewAgreement } from '@bellwether/contract/agreements/schemas';
 import { DONE, type Done } from '@bellwether/contract/primitives';
+import type { Parsed } from '@bellwether/contract/route';
 import { anyOf } from '../../core/database/expressions';
 import { notFound } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
@@ -28,8 +30,7 @@ export async function createAgreement(
 
 export async function updateAgreement(
   work: Work,
-  id: string,
-  changes: Partial<NewAgreement>,
+  { id, ...changes }: Parsed<typeof routes.updateAgreement>,
 ): Promise<Agreement> {
   const before = await work.db
     .selectFrom('agreements')
@@ -52,7 +53,10 @@ export async function updateAgreement(
   return loadAgreement(work, id);
 }
 
-export async function deleteAgreement(work: Work, id: string): Promise<Done> {
+export async function deleteAgreement(
+  work: Work,
+  { id }: Parsed<typeof routes.deleteAgreement>,
+): Promise<Done> {
   const before = await work.db
     .deleteFrom('agreements')
     .where('id', '=', id)

@@ -1,4 +1,6 @@
+import type * as routes from '@bellwether/contract/auth/routes';
 import type { Session } from '@bellwether/contract/auth/schemas';
+import type { Parsed } from '@bellwether/contract/route';
 import { after, MINUTE_MS } from '../../core/calendar';
 import { signedOut } from '../../core/refusal';
 import type { Scope, Writing } from '../../core/runtime';
@@ -48,7 +50,10 @@ async function rotate(work: Writing, claims: RefreshClaims): Promise<Session | u
   return issueTokens(work, session.userId, { sessionId, generation });
 }
 
-export async function refreshSession(scope: Scope, refreshToken: string): Promise<Session> {
+export async function refreshSession(
+  scope: Scope,
+  { refreshToken }: Parsed<typeof routes.refreshSession>,
+): Promise<Session> {
   const claims = readRefreshToken(scope.runtime.config.appSecret, refreshToken);
   // Refused after the transaction, so that ending a stolen session commits.
   const session = claims && (await transact(scope, (work) => rotate(work, claims)));

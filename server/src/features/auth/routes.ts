@@ -8,8 +8,8 @@ import { signIn, signOut } from './sign-in';
 
 export const endpoints: Endpoint[] = [
   serve(routes.signIn, signIn),
-  serve(routes.refreshSession, (scope, { refreshToken }) => refreshSession(scope, refreshToken)),
-  serve(routes.signOut, (scope, { refreshToken }) => signOut(scope, refreshToken)),
+  serve(routes.refreshSession, refreshSession),
+  serve(routes.signOut, signOut),
   serve(routes.requestReset, (scope, { email }, { request }) => requestReset(scope, email, request.ip)),
   serve(routes.confirmReset, confirmReset),
   serve(routes.getMe, loadMe),

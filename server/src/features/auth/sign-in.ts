@@ -1,5 +1,7 @@
+import type * as routes from '@bellwether/contract/auth/routes';
 import type { Credentials, Session } from '@bellwether/contract/auth/schemas';
 import { DONE, type Done } from '@bellwether/contract/primitives';
+import type { Parsed } from '@bellwether/contract/route';
 import { MINUTE_MS } from '../../core/calendar';
 import { Refusal } from '../../core/refusal';
 import type { Scope } from '../../core/runtime';
@@ -52,7 +54,7 @@ export async function signIn(
   return session;
 }
 
-export async function signOut(scope: Scope, refreshToken: string): Promise<Done> {
+export async function signOut(scope: Scope, { refreshToken }: Parsed<typeof routes.signOut>): Promise<Done> {
   const claims = readRefreshToken(scope.runtime.config.appSecret, refreshToken);
   if (claims) await transact(scope, (work) => endSession(work, claims.sessionId, 'session.ended'));
   return DONE;

@@ -1,5 +1,7 @@
+import type * as routes from '@bellwether/contract/chat/routes';
 import { MAX_GROUP_SIZE, type Thread } from '@bellwether/contract/chat/schemas';
 import { DONE, type Done } from '@bellwether/contract/primitives';
+import type { Parsed } from '@bellwether/contract/route';
 import type { AuditAction } from '@bellwether/contract/wording';
 import type { Change } from '../../core/audit';
 import { invalid } from '../../core/refusal';
@@ -24,7 +26,10 @@ export function requireRoomFor(memberIds: string[]): void {
   if (memberIds.length > MAX_GROUP_SIZE) throw invalid('group_full', 'memberIds', { limit: MAX_GROUP_SIZE });
 }
 
-export async function renameGroup(work: Work, id: string, name: string): Promise<Thread> {
+export async function renameGroup(
+  work: Work,
+  { id, name }: Parsed<typeof routes.renameGroup>,
+): Promise<Thread> {
   const group = await lockGroupFor(work, id);
   await work.db.updateTable('threads').set({ name }).where('id', '=', id).execute();
   recordThreadChange(
@@ -36,7 +41,10 @@ export async function renameGroup(work: Work, id: string, name: string): Promise
   return loadThread(work, id);
 }
 
-export async function addToGroup(work: Work, id: string, addedIds: string[]): Promise<Thread> {
+export async function addToGroup(
+  work: Work,
+  { id, memberIds: addedIds }: Parsed<typeof routes.addToGroup>,
+): Promise<Thread> {
   const { readerIds } = await lockGroupFor(work, id);
   const memberIds = [...new Set([...readerIds, ...addedIds])];
   requireRoomFor(memberIds);
@@ -51,14 +59,17 @@ export async function addToGroup(work: Work, id: string, addedIds: string[]): Pr
   return loadThread(work, id);
 }
 
-export async function leaveGroup(work: Work, id: string): Promise<Done> {
+export async function leaveGroup(work: Work, { id }: Parsed<typeof routes.leaveGroup>): Promise<Done> {
   const { readerIds } = await lockGroupFor(work, id);
   await removeMember(work, id, work.actor.id);
   recordThreadChange(work, 'thread.left', { after: { id } }, readerIds);
   return DONE;
 }
 
-export async function muteThread(work: Work, id: string, isMuted: boolean): Promise<Thread> {
+export async function muteThread(
+  work: Work,
+  { id, isMuted }: Parsed<typeof routes.muteThread>,
+): Promise<Thread> {
   await loadPlaceIn(work, id);
   await work.db
     .updateTable('threadMembers')

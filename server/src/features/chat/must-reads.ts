@@ -1,5 +1,7 @@
+import type * as routes from '@bellwether/contract/chat/routes';
 import { mayAnnounce, pathToMessage } from '@bellwether/contract/chat/rules';
 import type { FoundMessage, Message } from '@bellwether/contract/chat/schemas';
+import type { Parsed } from '@bellwether/contract/route';
 import { sql } from 'kysely';
 import { forbidden } from '../../core/refusal';
 import type { Reading, Work } from '../../core/runtime';
@@ -8,7 +10,10 @@ import { lockMessageFor } from './access';
 import { selectReadableMessages } from './message-queries';
 import { reviseMessage } from './revise-message';
 
-export async function markMustRead(work: Work, id: string, isMustRead: boolean): Promise<Message> {
+export async function markMustRead(
+  work: Work,
+  { id, isMustRead }: Parsed<typeof routes.markMustRead>,
+): Promise<Message> {
   const locked = await lockMessageFor(work, id);
   const { thread, message } = locked;
   if (!mayAnnounce(work.actor, thread)) throw forbidden();
@@ -32,7 +37,10 @@ export async function markMustRead(work: Work, id: string, isMustRead: boolean):
   });
 }
 
-export async function confirmMustRead(work: Work, id: string): Promise<Message> {
+export async function confirmMustRead(
+  work: Work,
+  { id }: Parsed<typeof routes.confirmMustRead>,
+): Promise<Message> {
   const locked = await lockMessageFor(work, id);
   const { message } = locked;
   if (!message.isMustRead || message.confirmedIds.includes(work.actor.id)) return message;

@@ -1,4 +1,6 @@
+import type * as routes from '@bellwether/contract/chat/routes';
 import type { Message } from '@bellwether/contract/chat/schemas';
+import type { Parsed } from '@bellwether/contract/route';
 import type { AuditAction } from '@bellwether/contract/wording';
 import type { Updateable } from 'kysely';
 import type { DB } from '../../core/database/generated-types';
@@ -50,7 +52,10 @@ async function lockOwnMessage(work: Work, id: string): Promise<LockedMessage> {
   return locked;
 }
 
-export async function editMessage(work: Work, id: string, body: string): Promise<Message> {
+export async function editMessage(
+  work: Work,
+  { id, body }: Parsed<typeof routes.editMessage>,
+): Promise<Message> {
   const locked = await lockOwnMessage(work, id);
   const { message } = locked;
   if (!body && !message.attachmentId) throw invalid('field_required', 'body');
@@ -60,7 +65,10 @@ export async function editMessage(work: Work, id: string, body: string): Promise
   return reviseMessage(work, locked, 'message.updated', { body, confirmedIds, editedAt: work.now });
 }
 
-export async function deleteMessage(work: Work, id: string): Promise<Message> {
+export async function deleteMessage(
+  work: Work,
+  { id }: Parsed<typeof routes.deleteMessage>,
+): Promise<Message> {
   const locked = await lockOwnMessage(work, id);
   const { attachmentId } = locked.message;
   if (attachmentId) await removeAttachments(work, { ids: [attachmentId] });

@@ -1,5 +1,7 @@
+import type * as routes from '@bellwether/contract/education/routes';
 import { renewableFrom } from '@bellwether/contract/education/rules';
 import type { NewCompletion, TrainingCompletion } from '@bellwether/contract/education/schemas';
+import type { Parsed } from '@bellwether/contract/route';
 import { localDay } from '../../core/calendar';
 import { anyOf } from '../../core/database/expressions';
 import { conflict, invalid } from '../../core/refusal';
@@ -114,7 +116,10 @@ export async function markCompletion(
 }
 
 /** Confirming again changes nothing. */
-export async function confirmCompletion(work: Work, id: string): Promise<TrainingCompletion> {
+export async function confirmCompletion(
+  work: Work,
+  { id }: Parsed<typeof routes.confirmCompletion>,
+): Promise<TrainingCompletion> {
   const { completion, ...enrolment } = await lockCompletion(work, id);
   requireSomeoneElse(work, enrolment.learner);
   return completion.state === 'waiting' ? confirm(work, enrolment, completion) : completion;

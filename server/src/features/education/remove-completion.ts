@@ -1,5 +1,7 @@
+import type * as routes from '@bellwether/contract/education/routes';
 import type { TrainingCompletion } from '@bellwether/contract/education/schemas';
 import { DONE, type Done } from '@bellwether/contract/primitives';
+import type { Parsed } from '@bellwether/contract/route';
 import { conflict } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
 import { lockCompletion, requireSomeoneElse, type Enrolment } from './access';
@@ -24,7 +26,10 @@ async function remove(
   });
 }
 
-export async function dismissCompletion(work: Work, id: string): Promise<Done> {
+export async function dismissCompletion(
+  work: Work,
+  { id }: Parsed<typeof routes.dismissCompletion>,
+): Promise<Done> {
   const { completion, ...enrolment } = await lockCompletion(work, id);
   if (completion.state !== 'waiting') throw conflict('conflict');
   await remove(work, enrolment, completion, completion.userId === work.actor.id ? 'withdrawn' : 'declined');
@@ -32,7 +37,10 @@ export async function dismissCompletion(work: Work, id: string): Promise<Done> {
 }
 
 /** Takes back what was awarded, even if it has been spent, and lets the completion that it renewed stand again. */
-export async function undoCompletion(work: Work, id: string): Promise<Done> {
+export async function undoCompletion(
+  work: Work,
+  { id }: Parsed<typeof routes.undoCompletion>,
+): Promise<Done> {
   const { completion, ...enrolment } = await lockCompletion(work, id);
   const { learner, module } = enrolment;
   requireSomeoneElse(work, learner);

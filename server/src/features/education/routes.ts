@@ -11,13 +11,13 @@ import { createModule, deleteModule, updateModule } from './save-module';
 export const endpoints: Endpoint[] = [
   serve(routes.getTrainingTable, (reading, { locationId }) => loadTrainingTable(reading, locationId)),
   serveWrite(routes.createModule, createModule),
-  serveWrite(routes.updateModule, (work, { id, ...changes }) => updateModule(work, id, changes)),
-  serveWrite(routes.deleteModule, (work, { id }) => deleteModule(work, id)),
+  serveWrite(routes.updateModule, updateModule),
+  serveWrite(routes.deleteModule, deleteModule),
 
   serveWrite(routes.markCompletion, markCompletion),
-  serveWrite(routes.confirmCompletion, (work, { id }) => confirmCompletion(work, id)),
-  serveWrite(routes.dismissCompletion, (work, { id }) => dismissCompletion(work, id)),
-  serveWrite(routes.undoCompletion, (work, { id }) => undoCompletion(work, id)),
+  serveWrite(routes.confirmCompletion, confirmCompletion),
+  serveWrite(routes.dismissCompletion, dismissCompletion),
+  serveWrite(routes.undoCompletion, undoCompletion),
 
   serve(routes.listBalances, listBalances),
   serve(routes.getBalance, (reading, { id }) => loadBalanceFor(reading, id)),

@@ -1,6 +1,8 @@
+import type * as routes from '@bellwether/contract/education/routes';
 import { mayEditModule } from '@bellwether/contract/education/rules';
-import type { ModuleTerms, NewModule, TrainingModule } from '@bellwether/contract/education/schemas';
+import type { NewModule, TrainingModule } from '@bellwether/contract/education/schemas';
 import { DONE, type Done } from '@bellwether/contract/primitives';
+import type { Parsed } from '@bellwether/contract/route';
 import { forbidden } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
 import { removeAttachments } from '../files';
@@ -20,8 +22,7 @@ export async function createModule(work: Work, module: NewModule): Promise<Train
 /** A new term holds for past completions too. New credits hold only from now on. */
 export async function updateModule(
   work: Work,
-  id: string,
-  changes: Partial<ModuleTerms>,
+  { id, ...changes }: Parsed<typeof routes.updateModule>,
 ): Promise<TrainingModule> {
   const before = await loadModuleFor(work, id, 'edit');
   const after = await work.db
@@ -41,7 +42,7 @@ export async function updateModule(
   return after;
 }
 
-export async function deleteModule(work: Work, id: string): Promise<Done> {
+export async function deleteModule(work: Work, { id }: Parsed<typeof routes.deleteModule>): Promise<Done> {
   const before = await loadModuleFor(work, id, 'edit');
   await work.db.deleteFrom('trainingModules').where('id', '=', id).execute();
   await removeAttachments(work, { ownerType: 'training_module', ownerIds: [id] });

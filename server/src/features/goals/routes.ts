@@ -15,6 +15,6 @@ export const endpoints: Endpoint[] = [
     };
   }),
   serveWrite(routes.createGoal, createGoal),
-  serveWrite(routes.updateGoal, (work, { id, ...terms }) => updateGoal(work, id, terms)),
-  serveWrite(routes.deleteGoal, (work, { id }) => deleteGoal(work, id)),
+  serveWrite(routes.updateGoal, updateGoal),
+  serveWrite(routes.deleteGoal, deleteGoal),
 ];

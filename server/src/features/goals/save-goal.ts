@@ -1,6 +1,8 @@
 import { firstDayOf, monthOf } from '@bellwether/contract/days';
-import type { Goal, GoalTerms, NewGoal } from '@bellwether/contract/goals/schemas';
+import type * as routes from '@bellwether/contract/goals/routes';
+import type { Goal, NewGoal } from '@bellwether/contract/goals/schemas';
 import { DONE, type Done } from '@bellwether/contract/primitives';
+import type { Parsed } from '@bellwether/contract/route';
 import type { Selectable } from 'kysely';
 import type { DB } from '../../core/database/generated-types';
 import { conflict, notFound } from '../../core/refusal';
@@ -44,7 +46,10 @@ export async function createGoal(work: Work, { month, ...goal }: NewGoal): Promi
   return loadGoal(work, location, after);
 }
 
-export async function updateGoal(work: Work, id: string, terms: Partial<GoalTerms>): Promise<Goal> {
+export async function updateGoal(
+  work: Work,
+  { id, ...terms }: Parsed<typeof routes.updateGoal>,
+): Promise<Goal> {
   const { before, location } = await lockOpenGoal(work, id);
   const after = await work.db
     .updateTable('goals')
@@ -56,7 +61,7 @@ export async function updateGoal(work: Work, id: string, terms: Partial<GoalTerm
   return loadGoal(work, location, after);
 }
 
-export async function deleteGoal(work: Work, id: string): Promise<Done> {
+export async function deleteGoal(work: Work, { id }: Parsed<typeof routes.deleteGoal>): Promise<Done> {
   const { before } = await lockOpenGoal(work, id);
   await work.db.deleteFrom('goals').where('id', '=', id).execute();
   work.record('goal.deleted', { before });

@@ -19,5 +19,5 @@ export const endpoints: Endpoint[] = [
     };
   }),
   serveWrite(routes.createLocation, createLocation),
-  serveWrite(routes.updateLocation, (work, { id, ...changes }) => updateLocation(work, id, changes)),
+  serveWrite(routes.updateLocation, updateLocation),
 ];

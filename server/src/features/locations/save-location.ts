@@ -1,4 +1,6 @@
-import type { Location, LocationChanges, NewLocation } from '@bellwether/contract/locations/schemas';
+import type * as routes from '@bellwether/contract/locations/routes';
+import type { Location, NewLocation } from '@bellwether/contract/locations/schemas';
+import type { Parsed } from '@bellwether/contract/route';
 import { notFound } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
 import { toLocation } from './queries';
@@ -16,8 +18,7 @@ export async function createLocation(work: Work, location: NewLocation): Promise
 
 export async function updateLocation(
   work: Work,
-  id: string,
-  { archived, ...changes }: LocationChanges,
+  { id, archived, ...changes }: Parsed<typeof routes.updateLocation>,
 ): Promise<Location> {
   const { db, now } = work;
   const before = await db

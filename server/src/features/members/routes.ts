@@ -27,5 +27,5 @@ export const endpoints: Endpoint[] = [
   serveWrite(routes.savePlan, savePlan),
   serve(routes.listContactLogs, listContactLogs),
   serveWrite(routes.logContact, logContact),
-  serveWrite(routes.voidContactLog, (work, { id }) => voidContactLog(work, id)),
+  serveWrite(routes.voidContactLog, voidContactLog),
 ];

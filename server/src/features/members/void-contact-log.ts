@@ -1,4 +1,6 @@
+import type * as routes from '@bellwether/contract/members/routes';
 import type { ContactLog } from '@bellwether/contract/members/schemas';
+import type { Parsed } from '@bellwether/contract/route';
 import { notFound } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
 import { requireAccess } from '../../core/scope';
@@ -6,7 +8,10 @@ import { lockMemberFor } from './access';
 import { applyContacts } from './apply-contacts';
 import { selectContactLogs } from './contact-queries';
 
-export async function voidContactLog(work: Work, id: string): Promise<ContactLog> {
+export async function voidContactLog(
+  work: Work,
+  { id }: Parsed<typeof routes.voidContactLog>,
+): Promise<ContactLog> {
   const { db, actor, now } = work;
   const log = selectContactLogs(db).where('id', '=', id);
   // The member's lock guards all their logs, so the log is read again under it.

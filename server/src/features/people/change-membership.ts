@@ -1,6 +1,8 @@
+import type * as routes from '@bellwether/contract/people/routes';
 import { isGrantable, mayManage } from '@bellwether/contract/people/rules';
-import type { Membership, MembershipChanges } from '@bellwether/contract/people/schemas';
+import type { Membership } from '@bellwether/contract/people/schemas';
 import { can, Permission } from '@bellwether/contract/permissions';
+import type { Parsed } from '@bellwether/contract/route';
 import { loadRights } from '../../core/access/rights';
 import { forbidden, invalid } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
@@ -9,8 +11,7 @@ import { loadMembership } from './queries';
 
 export async function changeMembership(
   work: Work,
-  id: string,
-  changes: MembershipChanges,
+  { id, ...changes }: Parsed<typeof routes.updateMembership>,
 ): Promise<Membership> {
   const { db, actor, runtime } = work;
   const before = await lockMembershipFor(work, id);

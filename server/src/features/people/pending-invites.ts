@@ -1,5 +1,7 @@
+import type * as routes from '@bellwether/contract/people/routes';
 import type { Invite, PendingInvite } from '@bellwether/contract/people/schemas';
 import type { Page, PageQuery } from '@bellwether/contract/primitives';
+import type { Parsed } from '@bellwether/contract/route';
 import { sql, type Selectable } from 'kysely';
 import { locationsWith } from '../../core/access/rights';
 import { after } from '../../core/calendar';
@@ -40,7 +42,7 @@ async function lockPendingInvite({ db, actor }: Work, id: string): Promise<Selec
 }
 
 /** The old link stops working, and the new one comes from whoever resends it. */
-export async function resendInvite(work: Work, id: string): Promise<Invite> {
+export async function resendInvite(work: Work, { id }: Parsed<typeof routes.resendInvite>): Promise<Invite> {
   const before = await lockPendingInvite(work, id);
   for (const place of placesOf(before)) await requireMayGive(work, place);
   const renewed = await work.db
@@ -64,7 +66,7 @@ export async function resendInvite(work: Work, id: string): Promise<Invite> {
   return renewed;
 }
 
-export async function revokeInvite(work: Work, id: string): Promise<Invite> {
+export async function revokeInvite(work: Work, { id }: Parsed<typeof routes.revokeInvite>): Promise<Invite> {
   const before = await lockPendingInvite(work, id);
   const revoked = await work.db
     .updateTable('invites')

@@ -1,4 +1,6 @@
+import type * as routes from '@bellwether/contract/people/routes';
 import { DONE, type Done } from '@bellwether/contract/primitives';
+import type { Parsed } from '@bellwether/contract/route';
 import type { Work, Writing } from '../../core/runtime';
 import { lockMembershipFor, requireAnAdminRemains } from './access';
 
@@ -21,7 +23,10 @@ export async function removeMemberships(
   }
 }
 
-export async function deleteMembership(work: Work, id: string): Promise<Done> {
+export async function deleteMembership(
+  work: Work,
+  { id }: Parsed<typeof routes.deleteMembership>,
+): Promise<Done> {
   await lockMembershipFor(work, id);
   await removeMemberships(work, { id });
   return DONE;

@@ -1,5 +1,7 @@
 import type { User } from '@bellwether/contract/auth/schemas';
+import type * as routes from '@bellwether/contract/profile/routes';
 import { FORMER_TEAMMATE } from '@bellwether/contract/profile/schemas';
+import type { Parsed } from '@bellwether/contract/route';
 import type { Job, Reading } from '../../core/runtime';
 import { transact } from '../../core/transact';
 import { endSessionsOf, loadUser, requireOwnPassword } from '../auth';
@@ -28,7 +30,10 @@ export const eraseAccount: Job<{ userId: string }> = {
     }),
 };
 
-export async function deleteAccount(reading: Reading, password: string): Promise<User> {
+export async function deleteAccount(
+  reading: Reading,
+  { password }: Parsed<typeof routes.deleteAccount>,
+): Promise<User> {
   await requireOwnPassword(reading, password, 'password');
   const userId = reading.actor.id;
   return transact(reading, async (work) => {

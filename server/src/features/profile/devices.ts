@@ -1,5 +1,7 @@
 import { DONE, type Done, type Page, type PageQuery } from '@bellwether/contract/primitives';
+import type * as routes from '@bellwether/contract/profile/routes';
 import type { Device } from '@bellwether/contract/profile/schemas';
+import type { Parsed } from '@bellwether/contract/route';
 import Bowser from 'bowser';
 import { sql } from 'kysely';
 import { fetchPage } from '../../core/database/paging';
@@ -29,7 +31,7 @@ export async function listDevices({ db, actor, now }: Reading, paging: PageQuery
   };
 }
 
-export async function signOutDevice(work: Work, id: string): Promise<Done> {
+export async function signOutDevice(work: Work, { id }: Parsed<typeof routes.signOutDevice>): Promise<Done> {
   await work.db
     .selectFrom('sessions')
     .select('id')

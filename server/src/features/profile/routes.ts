@@ -15,7 +15,7 @@ export const endpoints: Endpoint[] = [
   serveWrite(routes.removePhoto, removePhoto),
   serve(routes.getPhoto, (reading, { id }, { reply }) => sendPhoto(reading, id, reply)),
   serve(routes.listDevices, listDevices),
-  serveWrite(routes.signOutDevice, (work, { id }) => signOutDevice(work, id)),
+  serveWrite(routes.signOutDevice, signOutDevice),
   serve(routes.exportMyData, (reading, _input, { reply }) => exportMyData(reading, reply)),
-  serve(routes.deleteAccount, (reading, { password }) => deleteAccount(reading, password)),
+  serve(routes.deleteAccount, deleteAccount),
 ];

@@ -1,4 +1,6 @@
 import { shiftDay } from '@bellwether/contract/days';
+import type { Parsed } from '@bellwether/contract/route';
+import type * as routes from '@bellwether/contract/schedule/routes';
 import { barsAssigning, daysOfWeek, toSlot, weekdayOf } from '@bellwether/contract/schedule/rules';
 import type { Generated, Slot, SlotNote, WeekAtLocation } from '@bellwether/contract/schedule/schemas';
 import { sql } from 'kysely';
@@ -83,7 +85,10 @@ async function fillWeek(
   return { created: await addShifts(work, location.id, drafts), notes };
 }
 
-export async function generateWeek(work: Work, templateId: string, weekStart: string): Promise<Generated> {
+export async function generateWeek(
+  work: Work,
+  { id: templateId, weekStart }: Parsed<typeof routes.generateWeek>,
+): Promise<Generated> {
   const { location, template } = await lockTemplateFor(work, templateId);
   return fillWeek(work, location, weekStart, template.slots);
 }

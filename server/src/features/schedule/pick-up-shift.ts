@@ -1,3 +1,5 @@
+import type { Parsed } from '@bellwether/contract/route';
+import type * as routes from '@bellwether/contract/schedule/routes';
 import type { Shift } from '@bellwether/contract/schedule/schemas';
 import { findApprovers } from '../../core/access/rights';
 import { conflict } from '../../core/refusal';
@@ -7,7 +9,7 @@ import { requireTakeable } from './eligibility';
 import { tellOfShift } from './notices';
 import { changeShifts, theOnly } from './write-shifts';
 
-export async function pickUpShift(work: Work, id: string): Promise<Shift> {
+export async function pickUpShift(work: Work, { id }: Parsed<typeof routes.pickUpShift>): Promise<Shift> {
   const { actor } = work;
   const { location, shift } = await lockShiftFor(work, id);
   if (shift.state !== 'open') throw conflict(shift.state === 'draft' ? 'shift_is_draft' : 'shift_taken');

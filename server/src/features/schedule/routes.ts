@@ -35,9 +35,9 @@ export const endpoints: Endpoint[] = [
   serve(routes.listShifts, listShifts),
   serve(routes.listCandidates, (reading, terms) => listCandidates(reading, terms).then(onePage)),
   serveWrite(routes.createShift, createShift),
-  serveWrite(routes.updateShift, (work, { id, ...changes }) => updateShift(work, id, changes)),
-  serveWrite(routes.deleteShift, (work, { id }) => deleteShift(work, id)),
-  serveWrite(routes.pickUpShift, (work, { id }) => pickUpShift(work, id)),
+  serveWrite(routes.updateShift, updateShift),
+  serveWrite(routes.deleteShift, deleteShift),
+  serveWrite(routes.pickUpShift, pickUpShift),
   serveWrite(routes.publishWeek, (work, week) => publishWeek(work, week).then(onePage)),
   serveWrite(routes.copyLastWeek, copyLastWeek),
   serveWrite(routes.discardDrafts, discardDrafts),
@@ -47,13 +47,13 @@ export const endpoints: Endpoint[] = [
 
   serve(routes.listTemplates, listTemplates),
   serveWrite(routes.createTemplate, createTemplate),
-  serveWrite(routes.updateTemplate, (work, { id, ...changes }) => updateTemplate(work, id, changes)),
-  serveWrite(routes.deleteTemplate, (work, { id }) => deleteTemplate(work, id)),
-  serveWrite(routes.generateWeek, (work, { id, weekStart }) => generateWeek(work, id, weekStart)),
+  serveWrite(routes.updateTemplate, updateTemplate),
+  serveWrite(routes.deleteTemplate, deleteTemplate),
+  serveWrite(routes.generateWeek, generateWeek),
 
   serve(routes.getTeam, (reading, { locationId }) => loadTeam(reading, locationId)),
   serveWrite(routes.saveScheduleSettings, saveSettings),
-  serveWrite(routes.saveJobs, (work, { id, jobs }) => saveJobs(work, id, jobs)),
+  serveWrite(routes.saveJobs, saveJobs),
   serve(routes.getAvailability, loadAvailability),
   serveWrite(routes.saveAvailability, saveAvailability),
 
@@ -82,5 +82,5 @@ export const endpoints: Endpoint[] = [
   serveWrite(requests.requestTimeOff, requestTimeOff),
   serveWrite(requests.approveTimeOff, (work, { id }) => decideTimeOff(work, id, 'approved')),
   serveWrite(requests.denyTimeOff, (work, { id }) => decideTimeOff(work, id, 'denied')),
-  serveWrite(requests.cancelTimeOff, (work, { id }) => cancelTimeOff(work, id)),
+  serveWrite(requests.cancelTimeOff, cancelTimeOff),
 ];

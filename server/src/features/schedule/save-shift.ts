@@ -1,4 +1,6 @@
 import { DONE, type Done } from '@bellwether/contract/primitives';
+import type { Parsed } from '@bellwether/contract/route';
+import type * as routes from '@bellwether/contract/schedule/routes';
 import {
   ShiftTerms,
   type NewShift,
@@ -68,7 +70,10 @@ async function followNewTerms(work: Work, location: StoredLocation, shift: Shift
   if (request?.coverage.coverId) await reopenRequest(work, 'coverage_request.reopened', request);
 }
 
-export async function updateShift(work: Work, id: string, changes: Partial<ShiftTerms>): Promise<SavedShift> {
+export async function updateShift(
+  work: Work,
+  { id, ...changes }: Parsed<typeof routes.updateShift>,
+): Promise<SavedShift> {
   const { location, shift: before } = await lockShiftFor(work, id);
   const terms = ShiftTerms.parse({ ...before, ...changes });
   if (ShiftTerms.keyof().options.every((term) => terms[term] === before[term]))
@@ -87,7 +92,7 @@ export async function updateShift(work: Work, id: string, changes: Partial<Shift
   return { ...(await loadShift(work, id)), warnings };
 }
 
-export async function deleteShift(work: Work, id: string): Promise<Done> {
+export async function deleteShift(work: Work, { id }: Parsed<typeof routes.deleteShift>): Promise<Done> {
   const { location, shift } = await lockShiftFor(work, id);
   await endRequestFor(work, location, shift);
   await removeShifts(work, [shift]);

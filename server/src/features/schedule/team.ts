@@ -1,4 +1,6 @@
 import { shiftDay } from '@bellwether/contract/days';
+import type { Parsed } from '@bellwether/contract/route';
+import type * as routes from '@bellwether/contract/schedule/routes';
 import { distinctJobs, STANDARD_JOBS } from '@bellwether/contract/schedule/rules';
 import type { Jobs, ScheduleSettings, Team } from '@bellwether/contract/schedule/schemas';
 import { sql } from 'kysely';
@@ -40,7 +42,10 @@ export async function saveSettings(work: Work, settings: ScheduleSettings): Prom
   return settings;
 }
 
-export async function saveJobs(work: Work, membershipId: string, listed: string[]): Promise<Jobs> {
+export async function saveJobs(
+  work: Work,
+  { id: membershipId, jobs: listed }: Parsed<typeof routes.saveJobs>,
+): Promise<Jobs> {
   const before = await work.db
     .selectFrom('memberships')
     .select(['id', 'userId', 'locationId', 'jobs'])

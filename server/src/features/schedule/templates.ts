@@ -1,5 +1,7 @@
 import { DONE, type Done, type Page, type PageQuery } from '@bellwether/contract/primitives';
-import type { NewTemplate, Slot, Template, TemplateChanges } from '@bellwether/contract/schedule/schemas';
+import type { Parsed } from '@bellwether/contract/route';
+import type * as routes from '@bellwether/contract/schedule/routes';
+import type { NewTemplate, Slot, Template } from '@bellwether/contract/schedule/schemas';
 import { sql } from 'kysely';
 import { fetchPage } from '../../core/database/paging';
 import { conflict, invalid, notFound } from '../../core/refusal';
@@ -64,7 +66,10 @@ function withSlotsNotIn(template: Template, other: Template): Template {
   return { ...template, slots: template.slots.filter((slot) => !shared.has(JSON.stringify(slot))) };
 }
 
-export async function updateTemplate(work: Work, id: string, changes: TemplateChanges): Promise<Template> {
+export async function updateTemplate(
+  work: Work,
+  { id, ...changes }: Parsed<typeof routes.updateTemplate>,
+): Promise<Template> {
   const { template: before } = await lockTemplateFor(work, id);
   const { name, slots, revision } = { ...before, ...changes };
   if (revision !== before.revision) throw conflict('conflict');
@@ -82,7 +87,10 @@ export async function updateTemplate(work: Work, id: string, changes: TemplateCh
   return after;
 }
 
-export async function deleteTemplate(work: Work, id: string): Promise<Done> {
+export async function deleteTemplate(
+  work: Work,
+  { id }: Parsed<typeof routes.deleteTemplate>,
+): Promise<Done> {
   const { template: before } = await lockTemplateFor(work, id);
   await work.db.deleteFrom('scheduleTemplates').where('id', '=', id).execute();
   work.record('schedule_template.deleted', { before });

@@ -1,3 +1,5 @@
+import type { Parsed } from '@bellwether/contract/route';
+import type * as routes from '@bellwether/contract/schedule/request-routes';
 import { isWithdrawable, mayDecideTimeOff } from '@bellwether/contract/schedule/rules';
 import type { NewTimeOff, TimeOffRequest } from '@bellwether/contract/schedule/schemas';
 import { findApprovers } from '../../core/access/rights';
@@ -125,7 +127,10 @@ export async function decideTimeOff(
 }
 
 /** One form filed it at each location, so withdrawing it anywhere withdraws it at them all. */
-export async function cancelTimeOff(work: Work, id: string): Promise<TimeOffRequest> {
+export async function cancelTimeOff(
+  work: Work,
+  { id }: Parsed<typeof routes.cancelTimeOff>,
+): Promise<TimeOffRequest> {
   const request = await loadTimeOff(work, id);
   work.authorize(request.locationId);
   if (request.userId !== work.actor.id) throw forbidden();

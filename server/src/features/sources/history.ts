@@ -1,6 +1,8 @@
 import type { Problem } from '@bellwether/contract/errors';
-import type { Page, PageQuery } from '@bellwether/contract/primitives';
+import type { Page } from '@bellwether/contract/primitives';
+import type { Parsed } from '@bellwether/contract/route';
 import type { Import, ImportResult, ImportSummary, Way } from '@bellwether/contract/sources/imports';
+import type * as routes from '@bellwether/contract/sources/routes';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { wallClock } from '../../core/calendar';
 import type { DB } from '../../core/database/generated-types';
@@ -58,8 +60,7 @@ export async function loadImportFor(reading: Reading, id: string): Promise<Impor
 
 export async function listImports(
   reading: Reading,
-  sourceId: string,
-  paging: PageQuery,
+  { id: sourceId, ...paging }: Parsed<typeof routes.listImports>,
 ): Promise<Page<ImportSummary>> {
   await loadSourceFor(reading, sourceId);
   const page = await fetchPage(

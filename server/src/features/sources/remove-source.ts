@@ -1,4 +1,6 @@
 import { DONE, type Done } from '@bellwether/contract/primitives';
+import type { Parsed } from '@bellwether/contract/route';
+import type * as routes from '@bellwether/contract/sources/routes';
 import type { Reading, Work } from '../../core/runtime';
 import { transact } from '../../core/transact';
 import { settleMembers } from '../members';
@@ -23,7 +25,10 @@ async function withdrawFigures(work: Work, source: StoredSource, reader: Reader)
 }
 
 /** Takes back what the source said. Members, their visits and their history stay. */
-export async function removeSource(reading: Reading, id: string, onlyIfUnused: boolean): Promise<Done> {
+export async function removeSource(
+  reading: Reading,
+  { id, onlyIfUnused }: Parsed<typeof routes.removeSource>,
+): Promise<Done> {
   const found = await loadSourceFor(reading, id);
   return withReader(reading.runtime, 0, (reader) =>
     transact(reading, async (work) => {

@@ -20,9 +20,9 @@ export const endpoints: Endpoint[] = [
     toSource(await loadSourceFor(reading, id), reading.actor),
   ),
   serveWrite(routes.createSource, createSource),
-  serveWrite(routes.updateSource, (work, { id, ...changes }) => updateSource(work, id, changes)),
-  serve(routes.removeSource, (reading, { id, onlyIfUnused }) => removeSource(reading, id, onlyIfUnused)),
-  serve(routes.listImports, (reading, { id, ...paging }) => listImports(reading, id, paging)),
+  serveWrite(routes.updateSource, updateSource),
+  serve(routes.removeSource, removeSource),
+  serve(routes.listImports, listImports),
   serve(routes.getImport, (reading, { id }) => loadImportFor(reading, id)),
 
   serve(routes.matchSource, async (reading, { locationId = null }, { request }) => {
@@ -49,8 +49,8 @@ export const endpoints: Endpoint[] = [
     return importExport(reading, source, await loadHeldPush(reading, source, answers));
   }),
 
-  serveWrite(routes.issuePushToken, (work, { id }) => issuePushToken(work, id)),
-  serveWrite(routes.revokePushToken, (work, { id }) => revokePushToken(work, id)),
+  serveWrite(routes.issuePushToken, issuePushToken),
+  serveWrite(routes.revokePushToken, revokePushToken),
   serve(routes.pushToSource, async (scope, { id }, { request }) =>
     pushExport(scope, await loadSourceByToken(scope, id, bearerToken(request)), request),
   ),

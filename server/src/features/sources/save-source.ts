@@ -1,3 +1,5 @@
+import type { Parsed } from '@bellwether/contract/route';
+import type * as routes from '@bellwether/contract/sources/routes';
 import type { NewSource, Source, SourceChanges } from '@bellwether/contract/sources/schemas';
 import { sql, type Updateable } from 'kysely';
 import type { DB } from '../../core/database/generated-types';
@@ -88,7 +90,10 @@ export async function createSource(work: Work, source: NewSource): Promise<Sourc
 }
 
 /** A change to the mapping, or to whether the list is complete, shows in the figures from the next import. */
-export async function updateSource(work: Work, id: string, changes: SourceChanges): Promise<Source> {
+export async function updateSource(
+  work: Work,
+  { id, ...changes }: Parsed<typeof routes.updateSource>,
+): Promise<Source> {
   const before = await lockSourceFor(work, id);
   const { name = before.name, isComplete = before.isComplete, mapping } = changes;
   const pull = await pullColumns(work, before, changes);

@@ -1,9 +1,7 @@
+import type { Parsed } from '@bellwether/contract/route';
+import type * as routes from '@bellwether/contract/studio-requests/routes';
 import { isUnsettled } from '@bellwether/contract/studio-requests/rules';
-import type {
-  Conversion,
-  StudioRequest,
-  StudioRequestState,
-} from '@bellwether/contract/studio-requests/schemas';
+import type { StudioRequest, StudioRequestState } from '@bellwether/contract/studio-requests/schemas';
 import { conflict } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
 import { handOverAttachments } from '../files';
@@ -38,7 +36,10 @@ export async function decideRequest(
   return saveDecision(work, request, decision);
 }
 
-export async function convertRequest(work: Work, id: string, conversion: Conversion): Promise<StudioRequest> {
+export async function convertRequest(
+  work: Work,
+  { id, ...conversion }: Parsed<typeof routes.convertStudioRequest>,
+): Promise<StudioRequest> {
   const request = await lockRequestFor(work, id);
   if (!isUnsettled(request)) throw conflict('studio_request_decided');
   const { locationId, title, body } = request;

@@ -9,13 +9,11 @@ export const endpoints: Endpoint[] = [
   serve(routes.listStudioRequests, listRequests),
   serve(routes.getStudioRequest, (reading, { id }) => loadRequestFor(reading, id)),
   serveWrite(routes.submitStudioRequest, submitRequest),
-  serveWrite(routes.updateStudioRequest, (work, { id, ...text }) => updateRequest(work, id, text)),
-  serveWrite(routes.cancelStudioRequest, (work, { id }) => cancelRequest(work, id)),
+  serveWrite(routes.updateStudioRequest, updateRequest),
+  serveWrite(routes.cancelStudioRequest, cancelRequest),
   serveWrite(routes.approveStudioRequest, (work, { id }) => decideRequest(work, id, { state: 'approved' })),
   serveWrite(routes.rejectStudioRequest, (work, { id, reason }) =>
     decideRequest(work, id, { state: 'rejected', reason }),
   ),
-  serveWrite(routes.convertStudioRequest, (work, { id, ...conversion }) =>
-    convertRequest(work, id, conversion),
-  ),
+  serveWrite(routes.convertStudioRequest, convertRequest),
 ];

@@ -1,9 +1,7 @@
 import { DONE, type Done } from '@bellwether/contract/primitives';
-import type {
-  NewStudioRequest,
-  RequestText,
-  StudioRequest,
-} from '@bellwether/contract/studio-requests/schemas';
+import type { Parsed } from '@bellwether/contract/route';
+import type * as routes from '@bellwether/contract/studio-requests/routes';
+import type { NewStudioRequest, StudioRequest } from '@bellwether/contract/studio-requests/schemas';
 import { findApprovers } from '../../core/access/rights';
 import { conflict, forbidden } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
@@ -35,7 +33,10 @@ async function lockOwnNewRequest(work: Work, id: string): Promise<StudioRequest>
   return request;
 }
 
-export async function updateRequest(work: Work, id: string, text: RequestText): Promise<StudioRequest> {
+export async function updateRequest(
+  work: Work,
+  { id, ...text }: Parsed<typeof routes.updateStudioRequest>,
+): Promise<StudioRequest> {
   const before = await lockOwnNewRequest(work, id);
   await work.db.updateTable('studioRequests').set(text).where('id', '=', id).execute();
   const after = { ...before, ...text };
@@ -43,7 +44,10 @@ export async function updateRequest(work: Work, id: string, text: RequestText): 
   return after;
 }
 
-export async function cancelRequest(work: Work, id: string): Promise<Done> {
+export async function cancelRequest(
+  work: Work,
+  { id }: Parsed<typeof routes.cancelStudioRequest>,
+): Promise<Done> {
   const { locationId, title } = await lockOwnNewRequest(work, id);
   await work.db.deleteFrom('studioRequests').where('id', '=', id).execute();
   work.record('studio_request.cancelled', { before: { id, locationId, title } });

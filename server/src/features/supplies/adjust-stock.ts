@@ -1,4 +1,6 @@
-import type { InventoryItem, StockChange, StockCount } from '@bellwether/contract/supplies/schemas';
+import type { Parsed } from '@bellwether/contract/route';
+import type * as routes from '@bellwether/contract/supplies/routes';
+import type { InventoryItem } from '@bellwether/contract/supplies/schemas';
 import { sql, type Expression } from 'kysely';
 import { conflict } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
@@ -42,14 +44,16 @@ async function moveStock(
 
 export async function adjustStock(
   work: Work,
-  id: string,
-  { delta, reason }: StockChange,
+  { id, delta, reason }: Parsed<typeof routes.adjustStock>,
 ): Promise<InventoryItem> {
   const item = await loadItemFor(work, id, { lock: true });
   if (-delta > item.quantity) throw conflict('stock_insufficient', { quantity: item.quantity });
   return moveStock(work, item, { kind: 'change', quantity: sql`quantity + ${delta}`, reason });
 }
 
-export async function countStock(work: Work, id: string, count: StockCount): Promise<InventoryItem> {
+export async function countStock(
+  work: Work,
+  { id, ...count }: Parsed<typeof routes.countStock>,
+): Promise<InventoryItem> {
   return moveStock(work, await loadItemFor(work, id, { lock: true }), { kind: 'count', ...count });
 }

@@ -1,4 +1,4 @@
-import type { Page, PageQuery } from '@bellwether/contract/primitives';
+import type { Page } from '@bellwether/contract/primitives';
 import type { Parsed } from '@bellwether/contract/route';
 import type * as routes from '@bellwether/contract/supplies/routes';
 import type { InventoryAdjustment, InventoryItem } from '@bellwether/contract/supplies/schemas';
@@ -55,8 +55,7 @@ export async function loadItemFor(
 
 export async function listAdjustments(
   reading: Reading,
-  itemId: string,
-  paging: PageQuery,
+  { id: itemId, ...paging }: Parsed<typeof routes.listAdjustments>,
 ): Promise<Page<InventoryAdjustment>> {
   const { timezone } = await loadLocation(reading, (await loadItemFor(reading, itemId)).locationId);
   const query = reading.db

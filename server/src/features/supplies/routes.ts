@@ -15,10 +15,10 @@ export const endpoints: Endpoint[] = [
   ),
   serve(routes.getItem, (reading, { id }) => loadItemFor(reading, id)),
   serveWrite(routes.createItem, createItem),
-  serveWrite(routes.updateItem, (work, { id, ...changes }) => updateItem(work, id, changes)),
-  serveWrite(routes.deleteItem, (work, { id }) => deleteItem(work, id)),
+  serveWrite(routes.updateItem, updateItem),
+  serveWrite(routes.deleteItem, deleteItem),
 
-  serve(routes.listAdjustments, (reading, { id, ...paging }) => listAdjustments(reading, id, paging)),
-  serveWrite(routes.adjustStock, (work, { id, ...change }) => adjustStock(work, id, change)),
-  serveWrite(routes.countStock, (work, { id, ...count }) => countStock(work, id, count)),
+  serve(routes.listAdjustments, listAdjustments),
+  serveWrite(routes.adjustStock, adjustStock),
+  serveWrite(routes.countStock, countStock),
 ];

@@ -1,5 +1,7 @@
 import { DONE, type Done } from '@bellwether/contract/primitives';
-import type { InventoryItem, ItemTerms, NewItem } from '@bellwether/contract/supplies/schemas';
+import type { Parsed } from '@bellwether/contract/route';
+import type * as routes from '@bellwether/contract/supplies/routes';
+import type { InventoryItem, NewItem } from '@bellwether/contract/supplies/schemas';
 import type { Work } from '../../core/runtime';
 import { tellIfTurnedLow } from './low-stock';
 import { ITEM_FIELDS, loadItemFor } from './queries';
@@ -28,8 +30,7 @@ export async function createItem(work: Work, item: NewItem): Promise<InventoryIt
 
 export async function updateItem(
   work: Work,
-  id: string,
-  changes: Partial<ItemTerms>,
+  { id, ...changes }: Parsed<typeof routes.updateItem>,
 ): Promise<InventoryItem> {
   const before = await loadItemFor(work, id, { lock: true });
   const after = await work.db
@@ -43,7 +44,7 @@ export async function updateItem(
   return after;
 }
 
-export async function deleteItem(work: Work, id: string): Promise<Done> {
+export async function deleteItem(work: Work, { id }: Parsed<typeof routes.deleteItem>): Promise<Done> {
   const before = await loadItemFor(work, id, { lock: true });
   await work.db.deleteFrom('inventoryItems').where('id', '=', id).execute();
   work.record('inventory_item.deleted', { before });

@@ -1,4 +1,6 @@
 import { DONE, type Done } from '@bellwether/contract/primitives';
+import type { Parsed } from '@bellwether/contract/route';
+import type * as routes from '@bellwether/contract/system/routes';
 import type { FailingJob } from '@bellwether/contract/system/schemas';
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/open-database';
@@ -14,7 +16,7 @@ export async function listFailingJobs(db: Db): Promise<FailingJob[]> {
   return rows;
 }
 
-export async function retryJobs(work: Work, name: string): Promise<Done> {
+export async function retryJobs(work: Work, { name }: Parsed<typeof routes.retryJobs>): Promise<Done> {
   await sql`
     select from graphile_worker.reschedule_jobs(
       array(select id from graphile_worker.jobs where task_identifier = ${name} and last_error is not null),

@@ -14,5 +14,5 @@ export const endpoints: Endpoint[] = [
   }),
   serve(routes.getSystemStatus, loadStatus),
   serve(routes.sendTestMail, sendTestMail),
-  serveWrite(routes.retryJobs, (work, { name }) => retryJobs(work, name)),
+  serveWrite(routes.retryJobs, retryJobs),
 ];

@@ -43,7 +43,10 @@ export async function updateBoard(
   return after;
 }
 
-export async function clearDoneCards(work: Work, id: string): Promise<Board> {
+export async function clearDoneCards(
+  work: Work,
+  { id }: Parsed<typeof routes.clearDoneCards>,
+): Promise<Board> {
   const { locationId, name, columns } = requireUnarchived(await lockBoardToManage(work, id));
   const { numUpdatedRows } = await work.db
     .updateTable('tasks')

@@ -1,6 +1,8 @@
 import { DONE, type Done } from '@bellwether/contract/primitives';
+import type { Parsed } from '@bellwether/contract/route';
+import type * as routes from '@bellwether/contract/tasks/routes';
 import { mayDeleteTask } from '@bellwether/contract/tasks/rules';
-import type { Task, TaskChange, TaskState } from '@bellwether/contract/tasks/schemas';
+import type { Task, TaskState } from '@bellwether/contract/tasks/schemas';
 import { conflict, forbidden } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
 import { removeAttachments } from '../files';
@@ -26,7 +28,10 @@ async function followState(work: Work, task: Task, state: TaskState): Promise<Ta
     : { columnId: target.id, rank: await rankAt(work.db, target.id, 0, task.id) };
 }
 
-export async function updateTask(work: Work, id: string, change: TaskChange): Promise<Task> {
+export async function updateTask(
+  work: Work,
+  { id, ...change }: Parsed<typeof routes.updateTask>,
+): Promise<Task> {
   const before = await lockTaskFor(work, id);
   const { title, description, assigneeId, dueDate, state } = { ...before, ...change };
   const isReassigned = assigneeId !== before.assigneeId;
@@ -47,7 +52,7 @@ export async function updateTask(work: Work, id: string, change: TaskChange): Pr
   return after;
 }
 
-export async function deleteTask(work: Work, id: string): Promise<Done> {
+export async function deleteTask(work: Work, { id }: Parsed<typeof routes.deleteTask>): Promise<Done> {
   const task = await lockTaskFor(work, id);
   if (!mayDeleteTask(work.actor, task)) throw forbidden();
   await work.db.deleteFrom('tasks').where('id', '=', id).execute();

@@ -1,5 +1,7 @@
 import { shiftDay } from '@bellwether/contract/days';
 import { DONE, type Done } from '@bellwether/contract/primitives';
+import type { Parsed } from '@bellwether/contract/route';
+import type * as routes from '@bellwether/contract/tasks/routine-routes';
 import type { NewRoutine, Routine, RoutinePlan } from '@bellwether/contract/tasks/schemas';
 import { invalid, notFound } from '../../../core/refusal';
 import type { Work } from '../../../core/runtime';
@@ -51,7 +53,10 @@ export async function createRoutine(
   return routine;
 }
 
-export async function updateRoutine(work: Work, id: string, plan: RoutinePlan): Promise<Routine> {
+export async function updateRoutine(
+  work: Work,
+  { id, ...plan }: Parsed<typeof routes.updateRoutine>,
+): Promise<Routine> {
   const before = await loadRoutineFor(work, id);
   const assigneeId = await checkedAssignee(work, plan, before.locationId);
   // Days that have already begun go by the plan that they began under.
@@ -66,7 +71,7 @@ export async function updateRoutine(work: Work, id: string, plan: RoutinePlan): 
   return after;
 }
 
-export async function deleteRoutine(work: Work, id: string): Promise<Done> {
+export async function deleteRoutine(work: Work, { id }: Parsed<typeof routes.deleteRoutine>): Promise<Done> {
   const before = await loadRoutineFor(work, id);
   await work.db.deleteFrom('routines').where('id', '=', id).returning('id').executeTakeFirstOrThrow(notFound);
   work.record('routine.deleted', { before: snapshotOf(before) });
