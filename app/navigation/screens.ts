@@ -1,25 +1,24 @@
-import { educationScreens } from '@/app/education/screens';
-import { suppliesScreens } from '@/app/supplies/screens';
-import { peopleScreens } from '@/app/people/screens';
-import { profileScreens } from '@/app/profile/screens';
-import { auditScreens } from '@/app/audit/screens';
-import { agreementsScreens } from '@/app/agreements/screens';
 import { accessRequestsScreens } from '@/app/access-requests/screens';
+import { agreementsScreens } from '@/app/agreements/screens';
+import { auditScreens } from '@/app/audit/screens';
 import { chatScreens } from '@/app/chat/screens';
 import { dashboardScreens } from '@/app/dashboard/screens';
-import { membersScreens } from '@/app/members/screens';
+import { educationScreens } from '@/app/education/screens';
 import { locationsScreens } from '@/app/locations/screens';
+import { membersScreens } from '@/app/members/screens';
 import { moreScreens } from '@/app/more/screens';
 import { notificationsScreens } from '@/app/notifications/screens';
-import { sourcesScreens } from '@/app/sources/screens';
+import { peopleScreens } from '@/app/people/screens';
+import { profileScreens } from '@/app/profile/screens';
 import { scheduleScreens } from '@/app/schedule/screens';
-import { tasksScreens } from '@/app/tasks/screens';
+import { sourcesScreens } from '@/app/sources/screens';
+import { suppliesScreens } from '@/app/supplies/screens';
 import { systemScreens } from '@/app/system/screens';
+import { tasksScreens } from '@/app/tasks/screens';
 import { todayScreens } from '@/app/today/screens';
 import type { NamedScreen } from '@/hooks/use-screens';
 import type { ScreenName } from '@/src/navigation';
 
-// prettier-ignore
 const features = [
   chatScreens,
   dashboardScreens,

@@ -1,29 +1,28 @@
-import { profileWording } from './profile/wording';
-import { auditWording } from './audit/wording';
-import { agreementsWording } from './agreements/wording';
 import { accessRequestsWording } from './access-requests/wording';
+import { agreementsWording } from './agreements/wording';
 import { attentionWording } from './attention/wording';
-import { todayWording } from './today/wording';
+import { auditWording } from './audit/wording';
 import { authWording } from './auth/wording';
 import { chatWording } from './chat/wording';
+import { commonWording } from './common-wording';
 import { dashboardWording } from './dashboard/wording';
 import { educationWording } from './education/wording';
-import { suppliesWording } from './supplies/wording';
 import { filesWording } from './files/wording';
 import { goalsWording } from './goals/wording';
 import { locationsWording } from './locations/wording';
 import { membersWording } from './members/wording';
 import { notificationsWording } from './notifications/wording';
 import { peopleWording } from './people/wording';
+import { profileWording } from './profile/wording';
 import { recoveriesWording } from './recoveries/wording';
-import { sourcesWording } from './sources/wording';
 import { scheduleWording } from './schedule/wording';
+import { sourcesWording } from './sources/wording';
 import { studioRequestsWording } from './studio-requests/wording';
-import { tasksWording } from './tasks/wording';
+import { suppliesWording } from './supplies/wording';
 import { systemWording } from './system/wording';
-import { commonWording } from './common-wording';
+import { tasksWording } from './tasks/wording';
+import { todayWording } from './today/wording';
 
-// prettier-ignore
 export const wordings = [
   commonWording,
   authWording,

@@ -1,19 +1,18 @@
 import type { Writing } from '@bellwether/server/core/runtime';
 import { seedChat } from './chat';
 import { seedEducation } from './education';
-import { seedSupplies } from './supplies';
 import { seedGoals } from './goals';
 import { seedMembers } from './members';
-import { seedSchedule } from './schedule';
 import { seedPaperwork } from './paperwork';
 import { seedPlans } from './plans';
 import { seedCompany, type SampleCompany } from './sample-company';
 import { HISTORY_DAYS } from './sample-members';
+import { seedSchedule } from './schedule';
 import { seedSources } from './sources';
+import { seedSupplies } from './supplies';
 import { seedTasks } from './tasks';
 import { seedToday } from './today';
 
-// prettier-ignore
 const featureSeeds = [
   seedMembers,
   seedSources,

@@ -72,8 +72,6 @@ export interface Job<Payload = unknown> {
 export interface JobOptions {
   /** Replaces a waiting job with the same key. */
   key?: string;
-  /** Jobs in one queue run one at a time. */
-  queue?: string;
   maxAttempts?: number;
   /** Lower goes first; 0 unless given. */
   priority?: number;

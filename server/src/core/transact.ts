@@ -11,8 +11,8 @@ interface QueuedJob extends JobOptions {
 function withJobs(audit: RawBuilder<unknown>, jobs: QueuedJob[]): RawBuilder<unknown> {
   return sql`
     with audited as (${audit})
-    select graphile_worker.add_job(name, payload, queue_name => queue, job_key => key, max_attempts => "maxAttempts", priority => priority) is null
-    from json_to_recordset(${JSON.stringify(jobs)}) as job(name text, payload json, queue text, key text, "maxAttempts" integer, priority integer)
+    select graphile_worker.add_job(name, payload, job_key => key, max_attempts => "maxAttempts", priority => priority) is null
+    from json_to_recordset(${JSON.stringify(jobs)}) as job(name text, payload json, key text, "maxAttempts" integer, priority integer)
   `;
 }
 

@@ -3,7 +3,6 @@ import { accessRequests } from './access-requests';
 import { agreements } from './agreements';
 import { attention } from './attention';
 import { audit } from './audit';
-import { profile } from './profile';
 import { auth } from './auth';
 import { chat } from './chat';
 import { dashboard } from './dashboard';
@@ -14,16 +13,16 @@ import { locations } from './locations';
 import { members } from './members';
 import { notifications } from './notifications';
 import { people } from './people';
+import { profile } from './profile';
 import { recoveries } from './recoveries';
-import { sources } from './sources';
 import { schedule } from './schedule';
-import { supplies } from './supplies';
+import { sources } from './sources';
 import { studioRequests } from './studio-requests';
+import { supplies } from './supplies';
 import { system } from './system';
 import { tasks } from './tasks';
 import { today } from './today';
 
-// prettier-ignore
 export const features: Feature[] = [
   accessRequests,
   agreements,
