@@ -1,10 +1,12 @@
 import { mayEditModule } from '@bellwether/contract/education/rules';
 import { TrainingCompletion, type TrainingModule } from '@bellwether/contract/education/schemas';
 import { can, type Permission } from '@bellwether/contract/permissions';
+import type { SelectQueryBuilder } from 'kysely';
 import { loadRights } from '../../core/access/rights';
 import { lockByName } from '../../core/database/expressions';
+import type { DB } from '../../core/database/generated-types';
 import { forbidden, notFound, Refusal } from '../../core/refusal';
-import type { Reading, Work } from '../../core/runtime';
+import type { AttachmentUse, Reading, Work } from '../../core/runtime';
 
 export const COMPLETION_FIELDS = TrainingCompletion.keyof().options;
 
@@ -49,13 +51,15 @@ export async function lockLearner({ db }: Work, { id }: Learner): Promise<void> 
   await lockByName(db, `learner:${id}`);
 }
 
+function selectModule(
+  { db }: Reading,
+  id: string,
+): SelectQueryBuilder<DB, 'trainingModules', TrainingModule> {
+  return db.selectFrom('trainingModules').selectAll().where('id', '=', id);
+}
+
 export async function lockEnrolment(work: Work, moduleId: string, userId: string): Promise<Enrolment> {
-  const module = await work.db
-    .selectFrom('trainingModules')
-    .selectAll()
-    .where('id', '=', moduleId)
-    .forShare()
-    .executeTakeFirstOrThrow(notFound);
+  const module = await selectModule(work, moduleId).forShare().executeTakeFirstOrThrow(notFound);
   const learner = await reachLearner(work, userId, 'training.manage', module.locationId);
   await lockLearner(work, learner);
   return { learner, module };
@@ -72,17 +76,23 @@ export async function lockCompletion(
   return { ...enrolment, completion: await query.executeTakeFirstOrThrow(notFound) };
 }
 
-export async function loadModuleFor(
-  { db, actor }: Reading,
+export async function lockModuleFor(work: Work, id: string): Promise<TrainingModule> {
+  const module = await selectModule(work, id).forUpdate().executeTakeFirstOrThrow(notFound);
+  if (!mayEditModule(work.actor, module)) throw forbidden();
+  return module;
+}
+
+export async function authorizeModuleFiles(
+  reading: Reading,
   id: string,
-  purpose: 'read' | 'edit',
+  use: AttachmentUse,
 ): Promise<TrainingModule> {
-  const query = db.selectFrom('trainingModules').selectAll().where('id', '=', id);
-  const module = await (purpose === 'edit' ? query.forUpdate() : query).executeTakeFirstOrThrow(notFound);
+  const { actor } = reading;
+  const module = await selectModule(reading, id).forKeyShare().executeTakeFirstOrThrow(notFound);
   const isAllowed =
-    purpose === 'edit'
-      ? mayEditModule(actor, module)
-      : can(actor, 'training.view', module.locationId ?? undefined);
+    use === 'read'
+      ? can(actor, 'training.view', module.locationId ?? undefined)
+      : mayEditModule(actor, module);
   if (!isAllowed) throw forbidden();
   return module;
 }

@@ -1,5 +1,5 @@
 import type { Feature } from '../../core/runtime';
-import { loadModuleFor } from './access';
+import { authorizeModuleFiles } from './access';
 import { endpoints } from './routes';
 import { warnOfExpiry } from './warn-of-expiry';
 
@@ -8,11 +8,7 @@ export { countExpiringTraining, countWaitingCompletions } from './count-training
 export const education: Feature = {
   endpoints,
   jobs: [warnOfExpiry],
-  attachmentOwners: {
-    training_module: {
-      authorize: (reading, id, use) => loadModuleFor(reading, id, use === 'read' ? 'read' : 'edit'),
-    },
-  },
+  attachmentOwners: { training_module: { authorize: authorizeModuleFiles } },
   async erase({ db }, userId) {
     for (const table of ['trainingCompletions', 'creditEntries'] as const)
       await db.deleteFrom(table).where('userId', '=', userId).execute();

@@ -6,7 +6,7 @@ import type { Parsed } from '@bellwether/contract/route';
 import { forbidden } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
 import { removeAttachments } from '../files';
-import { loadModuleFor } from './access';
+import { lockModuleFor } from './access';
 
 export async function createModule(work: Work, module: NewModule): Promise<TrainingModule> {
   if (!mayEditModule(work.actor, module)) throw forbidden();
@@ -24,7 +24,7 @@ export async function updateModule(
   work: Work,
   { id, ...changes }: Parsed<typeof routes.updateModule>,
 ): Promise<TrainingModule> {
-  const before = await loadModuleFor(work, id, 'edit');
+  const before = await lockModuleFor(work, id);
   const after = await work.db
     .updateTable('trainingModules')
     .set({ ...before, ...changes })
@@ -43,7 +43,7 @@ export async function updateModule(
 }
 
 export async function deleteModule(work: Work, { id }: Parsed<typeof routes.deleteModule>): Promise<Done> {
-  const before = await loadModuleFor(work, id, 'edit');
+  const before = await lockModuleFor(work, id);
   await work.db.deleteFrom('trainingModules').where('id', '=', id).execute();
   await removeAttachments(work, { ownerType: 'training_module', ownerIds: [id] });
   work.record('training_module.deleted', { before });

@@ -1,4 +1,6 @@
+import type * as routes from '@bellwether/contract/files/routes';
 import { MEGABYTE, type Storage } from '@bellwether/contract/files/schemas';
+import type { Parsed } from '@bellwether/contract/route';
 import { after, DAY_MS } from '../../core/calendar';
 import { lockByName } from '../../core/database/expressions';
 import { Refusal } from '../../core/refusal';
@@ -31,9 +33,9 @@ export async function requireSpace(work: Work, locationId: string, sizeBytes: nu
 /** Frees space by age alone, so that a manager needn't, and can't, read the files. */
 export async function clearChatFiles(
   work: Work,
-  locationId: string,
-  olderThanDays: number,
+  { id: locationId, olderThanDays }: Parsed<typeof routes.clearChatFiles>,
 ): Promise<Storage> {
+  work.authorize(locationId);
   const old = await work.db
     .selectFrom('attachments')
     .select('id')

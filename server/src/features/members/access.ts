@@ -1,8 +1,9 @@
-import type { MemberStatus } from '@bellwether/contract/members/schemas';
+import type { Member, MemberStatus } from '@bellwether/contract/members/schemas';
 import type { Permission } from '@bellwether/contract/permissions';
 import { notFound } from '../../core/refusal';
 import type { AttachmentUse, Reading, Scope, Work } from '../../core/runtime';
 import { requireAccess } from '../../core/scope';
+import { selectMembers } from './queries';
 
 export type LockedMember = {
   id: string;
@@ -16,6 +17,12 @@ export type LockedMember = {
   timezone: string;
   membersAsOf: string | null;
 };
+
+export async function loadMemberFor(reading: Reading, id: string): Promise<Member> {
+  const member = await selectMembers(reading.db).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+  reading.authorize(member.locationId);
+  return member;
+}
 
 export async function lockMemberFor(work: Work, id: string): Promise<LockedMember> {
   const member = await work.db

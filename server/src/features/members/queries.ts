@@ -8,7 +8,6 @@ import { anyOf } from '../../core/database/expressions';
 import type { DB } from '../../core/database/generated-types';
 import type { Db } from '../../core/database/open-database';
 import { fetchPage } from '../../core/database/paging';
-import { notFound } from '../../core/refusal';
 import type { Reading, Scope } from '../../core/runtime';
 import { loadLocation } from '../locations';
 import { billingPeriod } from './plans';
@@ -76,12 +75,6 @@ export function listMembers(
     query = withRecovered ? query.where(isCountedAs(status)) : query.where('status', '=', status);
   else if (!search) query = query.where('status', '<>', 'cancelled');
   return fetchPage(query, paging, ['dueOrder', 'name', 'id']);
-}
-
-export async function loadMemberFor(reading: Reading, id: string): Promise<Member> {
-  const member = await selectMembers(reading.db).where('id', '=', id).executeTakeFirstOrThrow(notFound);
-  reading.authorize(member.locationId);
-  return member;
 }
 
 /** Whether a row of `members` is still owed a follow-up on that day. The statuses are named for the index. */

@@ -1,7 +1,7 @@
 import { conflict } from '../../core/refusal';
 import type { Feature } from '../../core/runtime';
 import { requireAccess } from '../../core/scope';
-import { loadRequestFor } from './queries';
+import { loadRequestFor } from './access';
 import { endpoints } from './routes';
 
 export { countNewStudioRequests } from './queries';

@@ -1,4 +1,3 @@
-import { can } from '@bellwether/contract/permissions';
 import type { Page } from '@bellwether/contract/primitives';
 import type { Parsed } from '@bellwether/contract/route';
 import type * as routes from '@bellwether/contract/studio-requests/routes';
@@ -8,10 +7,9 @@ import { locationsWith } from '../../core/access/rights';
 import { anyOf, matchesSearch, personIn } from '../../core/database/expressions';
 import type { DB } from '../../core/database/generated-types';
 import { fetchPage } from '../../core/database/paging';
-import { forbidden, notFound } from '../../core/refusal';
-import type { Reading, Scope, Work } from '../../core/runtime';
+import type { Reading, Scope } from '../../core/runtime';
 
-function selectRequests({ db }: Scope): SelectQueryBuilder<DB, 'studioRequests', StudioRequest> {
+export function selectRequests({ db }: Scope): SelectQueryBuilder<DB, 'studioRequests', StudioRequest> {
   return db
     .selectFrom('studioRequests')
     .selectAll()
@@ -24,24 +22,6 @@ function selectRequests({ db }: Scope): SelectQueryBuilder<DB, 'studioRequests',
         task.select('tasks.state').as('taskState'),
       ];
     });
-}
-
-/** A request is read by its submitter and by its location's reviewers. */
-export async function loadRequestFor(
-  reading: Reading,
-  id: string,
-  query = selectRequests(reading),
-): Promise<StudioRequest> {
-  const { actor } = reading;
-  const request = await query.where('id', '=', id).executeTakeFirstOrThrow(notFound);
-  reading.authorize(request.locationId);
-  if (request.submittedBy !== actor.id && !can(actor, 'studio_requests.review', request.locationId))
-    throw forbidden();
-  return request;
-}
-
-export function lockRequestFor(work: Work, id: string): Promise<StudioRequest> {
-  return loadRequestFor(work, id, selectRequests(work).forUpdate());
 }
 
 export function listRequests(

@@ -6,8 +6,8 @@ import { conflict } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
 import { handOverAttachments } from '../files';
 import { createTask } from '../tasks';
+import { loadRequestFor, lockRequestFor } from './access';
 import { tellOfRequest } from './notices';
-import { loadRequestFor, lockRequestFor } from './queries';
 
 interface Decision {
   state: Exclude<StudioRequestState, 'new'>;

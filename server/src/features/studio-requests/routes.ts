@@ -1,7 +1,8 @@
 import * as routes from '@bellwether/contract/studio-requests/routes';
 import type { Endpoint } from '../../core/runtime';
 import { serve, serveWrite } from '../../core/serve';
-import { listRequests, loadRequestFor } from './queries';
+import { loadRequestFor } from './access';
+import { listRequests } from './queries';
 import { convertRequest, decideRequest } from './review-request';
 import { cancelRequest, submitRequest, updateRequest } from './submit-request';
 

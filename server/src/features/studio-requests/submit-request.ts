@@ -6,8 +6,8 @@ import { findApprovers } from '../../core/access/rights';
 import { conflict, forbidden } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
 import { joinAttachments, removeAttachments } from '../files';
+import { loadRequestFor, lockRequestFor } from './access';
 import { tellOfRequest } from './notices';
-import { loadRequestFor, lockRequestFor } from './queries';
 
 export async function submitRequest(
   work: Work,

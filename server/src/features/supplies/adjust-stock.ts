@@ -4,8 +4,9 @@ import type { InventoryItem } from '@bellwether/contract/supplies/schemas';
 import { sql, type Expression } from 'kysely';
 import { conflict } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
+import { lockItemFor } from './access';
 import { tellIfTurnedLow } from './low-stock';
-import { ITEM_FIELDS, loadItemFor } from './queries';
+import { ITEM_FIELDS } from './queries';
 
 interface Movement {
   kind: 'change' | 'count';
@@ -46,7 +47,7 @@ export async function adjustStock(
   work: Work,
   { id, delta, reason }: Parsed<typeof routes.adjustStock>,
 ): Promise<InventoryItem> {
-  const item = await loadItemFor(work, id, { lock: true });
+  const item = await lockItemFor(work, id);
   if (-delta > item.quantity) throw conflict('stock_insufficient', { quantity: item.quantity });
   return moveStock(work, item, { kind: 'change', quantity: sql`quantity + ${delta}`, reason });
 }
@@ -55,5 +56,5 @@ export async function countStock(
   work: Work,
   { id, ...count }: Parsed<typeof routes.countStock>,
 ): Promise<InventoryItem> {
-  return moveStock(work, await loadItemFor(work, id, { lock: true }), { kind: 'count', ...count });
+  return moveStock(work, await lockItemFor(work, id), { kind: 'count', ...count });
 }

@@ -2,9 +2,11 @@ import * as routes from '@bellwether/contract/supplies/routes';
 import { sendCsv } from '../../core/http/send-csv';
 import type { Endpoint } from '../../core/runtime';
 import { serve, serveWrite } from '../../core/serve';
+import { loadItemFor } from './access';
 import { adjustStock, countStock } from './adjust-stock';
+import { listAdjustments } from './adjustment-queries';
 import { countLowItems, tabulateShoppingList } from './low-stock';
-import { listAdjustments, listInventory, loadItemFor } from './queries';
+import { listInventory } from './queries';
 import { createItem, deleteItem, updateItem } from './save-item';
 
 export const endpoints: Endpoint[] = [

@@ -3,8 +3,9 @@ import type { Parsed } from '@bellwether/contract/route';
 import type * as routes from '@bellwether/contract/supplies/routes';
 import type { InventoryItem, NewItem } from '@bellwether/contract/supplies/schemas';
 import type { Work } from '../../core/runtime';
+import { lockItemFor } from './access';
 import { tellIfTurnedLow } from './low-stock';
-import { ITEM_FIELDS, loadItemFor } from './queries';
+import { ITEM_FIELDS } from './queries';
 
 export async function createItem(work: Work, item: NewItem): Promise<InventoryItem> {
   const after = await work.db
@@ -32,7 +33,7 @@ export async function updateItem(
   work: Work,
   { id, ...changes }: Parsed<typeof routes.updateItem>,
 ): Promise<InventoryItem> {
-  const before = await loadItemFor(work, id, { lock: true });
+  const before = await lockItemFor(work, id);
   const after = await work.db
     .updateTable('inventoryItems')
     .set({ name: before.name, ...changes })
@@ -45,7 +46,7 @@ export async function updateItem(
 }
 
 export async function deleteItem(work: Work, { id }: Parsed<typeof routes.deleteItem>): Promise<Done> {
-  const before = await loadItemFor(work, id, { lock: true });
+  const before = await lockItemFor(work, id);
   await work.db.deleteFrom('inventoryItems').where('id', '=', id).execute();
   work.record('inventory_item.deleted', { before });
   return DONE;
