@@ -5,6 +5,11 @@ import { invalid } from '../refusal';
 
 const Cursor = z.array(z.union([z.string(), z.number(), z.boolean()]));
 
+/** A list that is always short enough to send whole. */
+export function onePage<Item>(items: Item[]): Page<Item> {
+  return { items, nextCursor: null };
+}
+
 function readCursor(cursor: string, length: number): unknown[] {
   try {
     return Cursor.length(length).parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));

@@ -7,7 +7,7 @@ import { locationsWith } from '../../core/access/rights';
 import { anyOf } from '../../core/database/expressions';
 import type { DB } from '../../core/database/generated-types';
 import type { Db } from '../../core/database/open-database';
-import { fetchPage } from '../../core/database/paging';
+import { fetchPage, onePage } from '../../core/database/paging';
 import type { Reading, Scope } from '../../core/runtime';
 
 export function selectAccessRequests(db: Db): SelectQueryBuilder<DB, 'accessRequests', AccessRequest> {
@@ -39,15 +39,14 @@ export function listAccessRequests(
 }
 
 export async function listLocationNames({ db }: Scope): Promise<Page<{ id: string; name: string }>> {
-  return {
-    items: await db
+  return onePage(
+    await db
       .selectFrom('locations')
       .select(['id', 'name'])
       .where('archivedAt', 'is', null)
       .orderBy('name')
       .execute(),
-    nextCursor: null,
-  };
+  );
 }
 
 /** A row for each of these locations that has requests waiting. */

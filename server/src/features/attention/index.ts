@@ -1,4 +1,5 @@
 import * as routes from '@bellwether/contract/attention/routes';
+import { onePage } from '../../core/database/paging';
 import type { Feature } from '../../core/runtime';
 import { serve } from '../../core/serve';
 import { loadAskedLocations } from '../locations';
@@ -9,10 +10,9 @@ export { loadApprovals } from './load-concerns';
 
 export const attention: Feature = {
   endpoints: [
-    serve(routes.listConcerns, async (reading, { locationId }) => ({
-      items: await loadConcerns(reading, reading.actor, await loadAskedLocations(reading, locationId)),
-      nextCursor: null,
-    })),
+    serve(routes.listConcerns, async (reading, { locationId }) =>
+      onePage(await loadConcerns(reading, reading.actor, await loadAskedLocations(reading, locationId))),
+    ),
   ],
   jobs: [sendMondayMail],
   erase: ({ db }, userId) => db.deleteFrom('mondayMails').where('userId', '=', userId).execute(),

@@ -6,7 +6,7 @@ import { loadRights } from '../../core/access/rights';
 import { lockByName } from '../../core/database/expressions';
 import type { DB } from '../../core/database/generated-types';
 import { forbidden, notFound, Refusal } from '../../core/refusal';
-import type { AttachmentUse, Reading, Work } from '../../core/runtime';
+import type { Reading, Work } from '../../core/runtime';
 
 export const COMPLETION_FIELDS = TrainingCompletion.keyof().options;
 
@@ -76,23 +76,14 @@ export async function lockCompletion(
   return { ...enrolment, completion: await query.executeTakeFirstOrThrow(notFound) };
 }
 
-export async function lockModuleFor(work: Work, id: string): Promise<TrainingModule> {
-  const module = await selectModule(work, id).forUpdate().executeTakeFirstOrThrow(notFound);
-  if (!mayEditModule(work.actor, module)) throw forbidden();
+export async function loadModuleFor(reading: Reading, id: string): Promise<TrainingModule> {
+  const module = await selectModule(reading, id).executeTakeFirstOrThrow(notFound);
+  if (!can(reading.actor, 'training.view', module.locationId ?? undefined)) throw forbidden();
   return module;
 }
 
-export async function authorizeModuleFiles(
-  reading: Reading,
-  id: string,
-  use: AttachmentUse,
-): Promise<TrainingModule> {
-  const { actor } = reading;
-  const module = await selectModule(reading, id).forKeyShare().executeTakeFirstOrThrow(notFound);
-  const isAllowed =
-    use === 'read'
-      ? can(actor, 'training.view', module.locationId ?? undefined)
-      : mayEditModule(actor, module);
-  if (!isAllowed) throw forbidden();
+export async function lockModuleFor(reading: Reading, id: string): Promise<TrainingModule> {
+  const module = await selectModule(reading, id).forUpdate().executeTakeFirstOrThrow(notFound);
+  if (!mayEditModule(reading.actor, module)) throw forbidden();
   return module;
 }

@@ -1,5 +1,5 @@
 import type { Feature } from '../../core/runtime';
-import { authorizeModuleFiles } from './access';
+import { loadModuleFor, lockModuleFor } from './access';
 import { endpoints } from './routes';
 import { warnOfExpiry } from './warn-of-expiry';
 
@@ -8,7 +8,11 @@ export { countExpiringTraining, countWaitingCompletions } from './count-training
 export const education: Feature = {
   endpoints,
   jobs: [warnOfExpiry],
-  attachmentOwners: { training_module: { authorize: authorizeModuleFiles } },
+  attachmentOwners: {
+    training_module: {
+      authorize: (reading, id, use) => (use === 'read' ? loadModuleFor : lockModuleFor)(reading, id),
+    },
+  },
   async erase({ db }, userId) {
     for (const table of ['trainingCompletions', 'creditEntries'] as const)
       await db.deleteFrom(table).where('userId', '=', userId).execute();

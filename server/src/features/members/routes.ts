@@ -1,4 +1,5 @@
 import * as routes from '@bellwether/contract/members/routes';
+import { onePage } from '../../core/database/paging';
 import type { Endpoint } from '../../core/runtime';
 import { serve, serveWrite } from '../../core/serve';
 import { loadMemberFor } from './access';
@@ -16,10 +17,7 @@ export const endpoints: Endpoint[] = [
   serve(routes.getMember, (reading, { id }) => loadMemberFor(reading, id)),
   serveWrite(routes.updateMember, updateMember),
   serve(routes.getFrozenReturns, (reading, { locationId }) => loadFrozenReturns(reading, locationId)),
-  serve(routes.listPlans, async (reading, { locationId }) => ({
-    items: await listPlans(reading, locationId),
-    nextCursor: null,
-  })),
+  serve(routes.listPlans, async (reading, { locationId }) => onePage(await listPlans(reading, locationId))),
   serveWrite(routes.savePlan, savePlan),
   serve(routes.listContactLogs, listContactLogs),
   serveWrite(routes.logContact, logContact),

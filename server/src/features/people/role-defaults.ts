@@ -1,14 +1,14 @@
 import { isGrantable } from '@bellwether/contract/people/rules';
 import type { RoleDefault } from '@bellwether/contract/people/schemas';
 import type { Page } from '@bellwether/contract/primitives';
+import { onePage } from '../../core/database/paging';
 import { invalid } from '../../core/refusal';
 import type { Scope, Work } from '../../core/runtime';
 
 export async function listRoleDefaults({ db }: Scope): Promise<Page<RoleDefault>> {
-  return {
-    items: await db.selectFrom('roleDefaults').selectAll().orderBy('role').$castTo<RoleDefault>().execute(),
-    nextCursor: null,
-  };
+  return onePage(
+    await db.selectFrom('roleDefaults').selectAll().orderBy('role').$castTo<RoleDefault>().execute(),
+  );
 }
 
 export async function setRoleDefault(work: Work, { role, permissions }: RoleDefault): Promise<RoleDefault> {

@@ -1,6 +1,6 @@
-import type { Page } from '@bellwether/contract/primitives';
 import * as requests from '@bellwether/contract/schedule/request-routes';
 import * as routes from '@bellwether/contract/schedule/routes';
+import { onePage } from '../../core/database/paging';
 import { sendCsv } from '../../core/http/send-csv';
 import type { Endpoint } from '../../core/runtime';
 import { serve, serveWrite } from '../../core/serve';
@@ -27,8 +27,6 @@ import { createTemplate, deleteTemplate, listTemplates, updateTemplate } from '.
 import { loadTeam, saveJobs, saveSettings } from './team';
 import { cancelTimeOff, decideTimeOff, requestTimeOff } from './time-off';
 import { listTimeOff } from './time-off-queries';
-
-const onePage = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });
 
 export const endpoints: Endpoint[] = [
   serve(routes.getWeek, loadWeek),
