@@ -11,7 +11,13 @@ test('acceptance check 1: a new admin creates Harbor Yoga and invites a manager,
 }) => {
   const inbox = await startSmtpInbox();
   const server = await startTestServer({
-    ports: { mailer: smtpMailer(inbox.url, 'bellwether@example.com') },
+    ports: {
+      mailer: smtpMailer({
+        smtpUrl: inbox.url,
+        mailFrom: 'bellwether@example.com',
+        publicUrl: 'https://ops.example.com',
+      }),
+    },
   });
   server.jobs.start();
   const admin = await open(server, await server.addPerson('admin'));
