@@ -1,10 +1,11 @@
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { LayerHost } from '@/components/ui/layer';
+import { GestureRoot } from '@/components/ui/swipe-row';
 import { Toasts } from '@/components/ui/toasts';
 import { ServicesContext } from '@/hooks/use-services';
 import type { Services } from '@/src/services/services';
@@ -26,7 +27,7 @@ export function App({ services }: { services: Services }): ReactElement {
   }, []);
 
   return (
-    <View style={styles.root}>
+    <GestureRoot style={styles.root}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={services}>
@@ -36,7 +37,7 @@ export function App({ services }: { services: Services }): ReactElement {
           <Toasts />
         </KeyboardProvider>
       </SafeAreaProvider>
-    </View>
+    </GestureRoot>
   );
 }
 

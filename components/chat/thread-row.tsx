@@ -1,3 +1,4 @@
+import { muteThread } from '@bellwether/contract/chat/routes';
 import type { Thread } from '@bellwether/contract/chat/schemas';
 import { dateToDay } from '@bellwether/contract/days';
 import type { ReactElement } from 'react';
@@ -8,11 +9,13 @@ import { CountBadge } from '@/components/ui/count-badge';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { Inline, Stack } from '@/components/ui/stack';
+import { SwipeRow } from '@/components/ui/swipe-row';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useMe } from '@/hooks/use-me';
 import { useNow } from '@/hooks/use-now';
 import { useOutbox } from '@/hooks/use-outbox';
+import { useWrite } from '@/hooks/use-write';
 import { useDraft } from '@/src/store/drafts';
 import type { Ink } from '@/src/theme';
 import { capitalize } from '@/src/utils/format';
@@ -64,34 +67,44 @@ interface Props {
 export function ThreadRow({ thread, ...row }: Props): ReactElement {
   const { t } = useTranslation();
   const { text, tone } = usePreview(thread);
-  const { name, photoUrl, isMuted, unreadCount, lastMessage } = thread;
+  const mute = useWrite(muteThread);
+  const { id, name, photoUrl, isMuted, unreadCount, lastMessage } = thread;
   return (
-    <Row
-      {...row}
-      title={titleOf(thread, t)}
-      leading={<Avatar name={name} photoUrl={photoUrl} />}
-      trailing={
-        <Stack gap="hair" style={styles.status}>
-          {lastMessage && <SentAt instant={lastMessage.createdAt} />}
-          <Inline gap="hair" style={styles.marks}>
-            {isMuted && (
-              <View role="img" aria-label={t('chat.muted')}>
-                <Icon name="notifications-off" tone="muted" size={14} />
-              </View>
-            )}
-            {unreadCount > 0 && (
-              <View role="img" aria-label={t('chat.unread', { count: unreadCount })}>
-                <CountBadge count={unreadCount} tone={isMuted ? 'muted' : 'accent'} />
-              </View>
-            )}
-          </Inline>
-        </Stack>
-      }
+    <SwipeRow
+      id={id}
+      action={{
+        label: t(isMuted ? 'chat.unmute' : 'chat.mute'),
+        icon: isMuted ? 'notifications' : 'notifications-off',
+        onPress: () => mute.run({ id, isMuted: !isMuted }),
+      }}
     >
-      <Text variant="detail" tone={tone} numberOfLines={1}>
-        {text}
-      </Text>
-    </Row>
+      <Row
+        {...row}
+        title={titleOf(thread, t)}
+        leading={<Avatar name={name} photoUrl={photoUrl} />}
+        trailing={
+          <Stack gap="hair" style={styles.status}>
+            {lastMessage && <SentAt instant={lastMessage.createdAt} />}
+            <Inline gap="hair" style={styles.marks}>
+              {isMuted && (
+                <View role="img" aria-label={t('chat.muted')}>
+                  <Icon name="notifications-off" tone="muted" size={14} />
+                </View>
+              )}
+              {unreadCount > 0 && (
+                <View role="img" aria-label={t('chat.unread', { count: unreadCount })}>
+                  <CountBadge count={unreadCount} tone={isMuted ? 'muted' : 'accent'} />
+                </View>
+              )}
+            </Inline>
+          </Stack>
+        }
+      >
+        <Text variant="detail" tone={tone} numberOfLines={1}>
+          {text}
+        </Text>
+      </Row>
+    </SwipeRow>
   );
 }
 

@@ -6,6 +6,7 @@ import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Inline, Stack } from '@/components/ui/stack';
+import { SwipeRow } from '@/components/ui/swipe-row';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
@@ -48,41 +49,50 @@ export function TaskRow({ task, isSelected, onPress }: Props): ReactElement {
   }
 
   return (
-    <View style={[styles.row, isSelected && styles.selected]}>
-      <Tappable
-        key={id}
-        role="checkbox"
-        aria-label={title}
-        aria-checked={isDone}
-        onPress={handleTick}
-        style={styles.tick}
-      >
-        <Icon
-          name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
-          tone={isDone ? 'good' : 'muted'}
-          size={26}
-        />
-      </Tappable>
-      <Tappable onPress={onPress ?? (() => navigation.navigate('Task', { id }))} style={styles.content}>
-        <Stack grow gap="hair">
-          <Text variant="row" tone={isDone ? 'muted' : 'plain'} numberOfLines={2}>
-            {title}
-          </Text>
-          <Inline wrap style={styles.marks}>
-            <DueMark task={task} today={today} />
-            {task.state === 'doing' && <Badge tone="accent" label={t('tasks.states.doing')} />}
-            <ChecklistMark checklist={task.checklist} />
-            {task.routineId && <Icon name="repeat" tone="muted" size={16} />}
-            {context.length > 0 && (
-              <Text variant="detail" numberOfLines={1}>
-                {context.join(' · ')}
-              </Text>
-            )}
-          </Inline>
-        </Stack>
-        {assignee && !isMine && <Avatar name={assignee.name} photoUrl={assignee.photoUrl} size={32} />}
-      </Tappable>
-    </View>
+    <SwipeRow
+      id={id}
+      action={{
+        label: t(isDone ? 'tasks.reopen' : 'tasks.mark_done'),
+        icon: isDone ? 'arrow-undo' : 'checkmark',
+        onPress: handleTick,
+      }}
+    >
+      <View style={[styles.row, isSelected && styles.selected]}>
+        <Tappable
+          key={id}
+          role="checkbox"
+          aria-label={title}
+          aria-checked={isDone}
+          onPress={handleTick}
+          style={styles.tick}
+        >
+          <Icon
+            name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
+            tone={isDone ? 'good' : 'muted'}
+            size={26}
+          />
+        </Tappable>
+        <Tappable onPress={onPress ?? (() => navigation.navigate('Task', { id }))} style={styles.content}>
+          <Stack grow gap="hair">
+            <Text variant="row" tone={isDone ? 'muted' : 'plain'} numberOfLines={2}>
+              {title}
+            </Text>
+            <Inline wrap style={styles.marks}>
+              <DueMark task={task} today={today} />
+              {task.state === 'doing' && <Badge tone="accent" label={t('tasks.states.doing')} />}
+              <ChecklistMark checklist={task.checklist} />
+              {task.routineId && <Icon name="repeat" tone="muted" size={16} />}
+              {context.length > 0 && (
+                <Text variant="detail" numberOfLines={1}>
+                  {context.join(' · ')}
+                </Text>
+              )}
+            </Inline>
+          </Stack>
+          {assignee && !isMine && <Avatar name={assignee.name} photoUrl={assignee.photoUrl} size={32} />}
+        </Tappable>
+      </View>
+    </SwipeRow>
   );
 }
 
