@@ -62,8 +62,11 @@ describe('rollover', () => {
         await sell(`${current}-10`, sold);
         if (hasGoal) await set(current, target, rollover > 0);
         if (jobRuns) await company.server.runJob(keepShortfalls);
-        expect((await goalOf(current))?.carriedIn).toBe(hasGoal ? carried : undefined);
-        carried = hasGoal && rollover ? Math.max(0, target + carried - sold) : 0;
+        const remaining = Math.max(0, target + carried - sold);
+        expect(await goalOf(current)).toEqual(
+          hasGoal ? expect.objectContaining({ carriedIn: carried, remaining }) : undefined,
+        );
+        carried = hasGoal && rollover ? remaining : 0;
       }
     });
     await fc.assert(property, { seed: 2027, numRuns: 15 });
