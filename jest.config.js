@@ -1,6 +1,6 @@
 const phone = {
   setupFilesAfterEnv: ['<rootDir>/test/support/native-modules.ts'],
-  resolver: 'react-native-worklets/jest/resolver.js',
+  resolver: '<rootDir>/test/support/resolver.cjs',
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify))',
   ],
