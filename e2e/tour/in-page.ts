@@ -1,7 +1,9 @@
+import type Axe from 'axe-core';
+
 // These run in the browser, so each stands alone. They share `window.tour`.
 
 declare const tour: { requests: number; front: HTMLElement[]; controls: Map<string, HTMLElement> };
-declare const axe: typeof import('axe-core');
+declare const axe: typeof Axe;
 
 /** Counts the requests under way. Writes are sent astray and no other app opens, so that any button may be pressed. */
 export function watchRequests() {
