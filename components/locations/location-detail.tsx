@@ -1,3 +1,4 @@
+import { getStorage } from '@bellwether/contract/files/routes';
 import { getLocation, updateLocation } from '@bellwether/contract/locations/routes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,6 +45,8 @@ export function LocationDetail({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const query = useRead(getLocation, { id });
+  // Asked for now, so that the storage bar doesn't wait for the location.
+  useRead(getStorage, { id });
   const update = useWrite(updateLocation);
   const editor = useSheet();
   return (
