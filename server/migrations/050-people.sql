@@ -25,7 +25,7 @@ create table profile_photos (
 create index on audit_log (at, id);
 create index on audit_log (location_id, at, id);
 create index on audit_log (user_id, at, id);
-create index on audit_log (action, at, id);
+create index on audit_log (action, at, id, location_id);
 
 create table agreements (
   id uuid primary key default gen_random_uuid(),

@@ -1,10 +1,11 @@
 import { mayWorkTasks } from '@bellwether/contract/tasks/rules';
 import { sql } from 'kysely';
 import { loadRights } from '../../core/access/rights';
+import { anyOf } from '../../core/database/expressions';
 import type { Placement, Writing } from '../../core/runtime';
 import { removeAttachments } from '../files';
 import { selectTasks, withToday } from './queries';
-import { writeTask } from './write-task';
+import { recordChange } from './write-task';
 
 /** Takes someone off the unfinished tasks and the routines that they can no longer see. */
 export async function releaseTasks(work: Writing, { userId }: Placement): Promise<void> {
@@ -29,8 +30,13 @@ export async function releaseTasks(work: Writing, { userId }: Placement): Promis
     .where('completedOn', 'is', null)
     .forUpdate()
     .execute();
-  for (const task of tasks.filter(isOutOfReach))
-    await writeTask(work, 'task.updated', withToday(work, task), { assigneeId: null });
+  const released = tasks.filter(isOutOfReach).map((task) => withToday(work, task));
+  await db
+    .updateTable('tasks')
+    .set({ assigneeId: null })
+    .where('id', '=', anyOf(released.map(({ id }) => id)))
+    .execute();
+  for (const task of released) recordChange(work, 'task.updated', task, { ...task, assigneeId: null });
 }
 
 /** Their comments go, and so do their personal tasks that nobody else holds. The studio's work stays. */

@@ -8,6 +8,7 @@ import type { Audience } from '../../core/realtime/rooms';
 import type { Writing } from '../../core/runtime';
 import { TASK_FIELDS, withToday, type StoredTask } from './queries';
 
+type TaskAction = Extract<AuditAction, `task.${string}`>;
 export type TaskColumns = Updateable<DB['tasks']>;
 
 export function newChecklistItem({ text, done = false }: { text: string; done?: boolean }): ChecklistItem {
@@ -64,9 +65,17 @@ export async function insertTask(
   return task;
 }
 
+export function recordChange(work: Writing, action: TaskAction, before: Task, after: Task): void {
+  work.record(action, {
+    before: snapshotOf(before),
+    after: snapshotOf(after),
+    audience: audienceOf(before, after),
+  });
+}
+
 export async function writeTask(
   work: Writing,
-  action: Extract<AuditAction, `task.${string}`>,
+  action: TaskAction,
   before: Task,
   changes: TaskColumns,
 ): Promise<StoredTask> {
@@ -77,10 +86,6 @@ export async function writeTask(
     .returning(TASK_FIELDS)
     .executeTakeFirstOrThrow();
   const after = withToday(work, row);
-  work.record(action, {
-    before: snapshotOf(before),
-    after: snapshotOf(after),
-    audience: audienceOf(before, after),
-  });
+  recordChange(work, action, before, after);
   return after;
 }
