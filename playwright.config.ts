@@ -11,7 +11,8 @@ export default defineConfig({
   forbidOnly: true,
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium() },
+    // Without a graphics card, emulating one costs more than drawing in software.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
     actionTimeout: 15_000,
     locale: 'en-US',
     timezoneId: 'America/New_York',
