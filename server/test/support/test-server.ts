@@ -2,7 +2,6 @@ import type { Role } from '@bellwether/contract/permissions';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createDatabase, dropDatabase, throwawayName } from '../../../dev/database/local-postgres';
 import { addLocation, addPerson } from '../../../dev/seed/add-records';
 import { PASSWORD } from '../../../dev/seed/logins';
 import { startReaderThread } from '../../../dev/server/reader-thread';
@@ -18,6 +17,7 @@ import { transact } from '../../src/core/transact';
 import type { Ports } from '../../src/ports';
 import type { Mail } from '../../src/ports/mailer';
 import { createClient } from './client';
+import { lendDatabase } from './lend-database';
 
 interface Options {
   /** Where the clock starts; it runs on from there. By default a Thursday, 10:00 in New York. */
@@ -32,8 +32,7 @@ export type TestPerson = Awaited<ReturnType<TestServer['addPerson']>>;
 
 /** The real server on a free port, with a database, files directory, mailbox and clock of its own. */
 export async function startTestServer({ now = '2027-01-21T15:00:00Z', ports, settings }: Options = {}) {
-  const template = process.env.TEMPLATE_DATABASE!;
-  const databaseName = throwawayName(template);
+  const database = settings?.DATABASE_URL ? undefined : await lendDatabase();
   const filesDir = await mkdtemp(join(tmpdir(), 'bellwether-files-'));
   const mailbox: Mail[] = [];
   let offset = Date.parse(now) - Date.now();
@@ -43,7 +42,7 @@ export async function startTestServer({ now = '2027-01-21T15:00:00Z', ports, set
     advance: (milliseconds: number) => void (offset += milliseconds),
   };
   const config = readConfig({
-    DATABASE_URL: settings?.DATABASE_URL ?? (await createDatabase(databaseName, template)),
+    DATABASE_URL: database?.url,
     PUBLIC_URL: 'http://127.0.0.1',
     APP_SECRET: 'a-secret-that-only-the-tests-ever-use',
     SMTP_URL: 'smtp://127.0.0.1',
@@ -118,7 +117,7 @@ export async function startTestServer({ now = '2027-01-21T15:00:00Z', ports, set
     },
     async close() {
       await server.close();
-      await Promise.all([dropDatabase(databaseName), rm(filesDir, { recursive: true })]);
+      await Promise.all([database?.giveBack(), rm(filesDir, { recursive: true })]);
     },
   };
 }
