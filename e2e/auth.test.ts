@@ -35,10 +35,21 @@ test('two tabs both stay signed in as tokens expire, and sign out together', asy
   open,
 }) => {
   const first = await open(server, desk);
-  const second = driveApp(await first.page.context().newPage());
+  const device = first.page.context();
+  const underWay = new Set();
+  let lastAnswerAt = Date.now();
+  device.on('request', (request) => underWay.add(request));
+  device.on('response', (response) => {
+    underWay.delete(response.request());
+    lastAnswerAt = Date.now();
+  });
+  const second = driveApp(await device.newPage());
   await second.goTo('/');
+  for (const { screen } of [first, second]) await expect(screen.row('Lost sheep open')).toBeVisible();
 
   for (const { page, header } of [first, first, second, first, second]) {
+    // A jump of the clock between a refresh and its retry would expire the new token too, which rightly signs out.
+    await expect.poll(() => underWay.size === 0 && Date.now() - lastAnswerAt > 500).toBe(true);
     server.clock.advance(16 * 60_000);
     await Promise.all([
       page.waitForResponse((response) => response.url().includes('/dashboard?') && response.ok()),
