@@ -43,7 +43,7 @@ export function PagedList<Item extends { id: string | number }>({
   subject,
 }: Props<Item>): ReactElement {
   const list = useRef<FlashListRef<Item>>(null);
-  useEffect(() => list.current?.scrollToTop({ animated: false }), [subject]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
   // Declared here, where the compiler keeps it, since a new one draws every row again.
   const renderCell: ListRenderItem<Item> = ({ item, index }) => renderItem(item, index);
   function handleEndReached(): void {
