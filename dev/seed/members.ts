@@ -2,7 +2,7 @@ import { shiftDay } from '@bellwether/contract/days';
 import { ContactMethod, type ContactOutcome } from '@bellwether/contract/members/schemas';
 import { instantAt } from '@bellwether/server/core/calendar';
 import type { Writing } from '@bellwether/server/core/runtime';
-import { settleMembers } from '@bellwether/server/features/members/index';
+import { noteNewMembers, settleMembers } from '@bellwether/server/features/members/index';
 import { logContact } from '@bellwether/server/features/members/log-contact';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
@@ -48,6 +48,7 @@ async function replaySync(
     set (standing, frozen_until, last_visit) = (excluded.standing, excluded.frozen_until, excluded.last_visit)
     where (members.standing, members.last_visit) is distinct from (excluded.standing, excluded.last_visit)
   `.execute(work.db);
+  await noteNewMembers(work, rows.length);
   await settleMembers(work, { id: locationId, today: shiftDay(today, -ago) });
 }
 

@@ -16,6 +16,18 @@ const rowVersions = async ({ server }) =>
   ).rows;
 
 describe('a members list', () => {
+  test('the planner hears of a first list, though it last saw only a preview’s dead rows', async ({
+    company,
+  }) => {
+    const { db } = company.server;
+    const source = await addSource(company, 'members');
+    await source.preview(listOf(300));
+    await sql`analyze members`.execute(db);
+    await source.upload(listOf(300));
+    const { rows } = await sql`select reltuples from pg_class where relname = 'members'`.execute(db);
+    expect(rows).toEqual([{ reltuples: 300 }]);
+  });
+
   test('its preview has the import’s figures, and leaves nothing behind', async ({ company }) => {
     const source = await addSource(company, 'members');
     const preview = await source.preview(REPORT);

@@ -4,7 +4,12 @@ import { createDatabase, throwawayName } from '../../../dev/database/local-postg
 // The tables that the migrations put rows in.
 const PRESET = ['role_defaults', 'system_state'];
 
-const KEEP_PRESETS = `
+// Statistics taken between two tests would tell the planner that the next one's tables are empty.
+const PREPARE = `
+  do $$ begin execute (
+    select string_agg(format('alter table %I set (autovacuum_enabled = off)', tablename), ';')
+    from pg_tables where schemaname = 'public'
+  ); end $$;
   create schema preset;
   ${PRESET.map((name) => `create table preset.${name} as table ${name}`).join(';')}`;
 
@@ -33,6 +38,6 @@ export async function lendDatabase() {
   const template = process.env.TEMPLATE_DATABASE!;
   const used = emptied.pop();
   const url = used ?? (await createDatabase(throwawayName(template), template));
-  if (!used) await run(url, KEEP_PRESETS);
+  if (!used) await run(url, PREPARE);
   return { url, giveBack: () => run(url, EMPTY).then(() => emptied.push(url)) };
 }

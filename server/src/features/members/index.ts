@@ -4,7 +4,7 @@ import { endpoints } from './routes';
 
 export { monthlyDues, sumsOfDues } from './plans';
 export { countByStatus, countNeverContacted, isDueOn, selectMembers } from './queries';
-export { addMembers, FACT_COLUMNS, settleMembers } from './settle-members';
+export { addMembers, FACT_COLUMNS, noteNewMembers, settleMembers } from './settle-members';
 
 export const members: Feature = {
   endpoints,

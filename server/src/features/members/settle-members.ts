@@ -1,6 +1,7 @@
 import { shiftDay } from '@bellwether/contract/days';
 import { LAPSE_DAYS, RECOVERY_DAYS } from '@bellwether/contract/members/rules';
 import { sql, type RawBuilder } from 'kysely';
+import { noteGrowth } from '../../core/database/table-growth';
 import type { Writing } from '../../core/runtime';
 import { recountMembers } from './recount-members';
 import { settleLapses } from './settle-lapses';
@@ -62,6 +63,12 @@ export async function addMembers(
     )
     insert into member_status_changes (member_id, location_id, changed_on, to_status, absence) select * from added
   `.execute(work.db);
+}
+
+/** Follows the last of the inserts, so that settling takes time in step with the list. */
+export async function noteNewMembers({ db }: Writing, count: number): Promise<void> {
+  await noteGrowth(db, count, 'members', ['locationId', 'status']);
+  await noteGrowth(db, count, 'member_status_changes', ['locationId', 'toStatus']);
 }
 
 /** An import calls this once it has written what its source says. Only members who change are written. */

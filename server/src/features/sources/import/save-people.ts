@@ -1,6 +1,7 @@
 import type { ImportFigures } from '@bellwether/contract/sources/imports';
 import { sql } from 'kysely';
 import { anyOf } from '../../../core/database/expressions';
+import { noteGrowth } from '../../../core/database/table-growth';
 import type { Writing } from '../../../core/runtime';
 import { countByStatus, settleMembers } from '../../members';
 import { VISIT_LAYOUT } from '../plan/batches';
@@ -67,9 +68,10 @@ async function saveVisits(
       on conflict do nothing
     `.execute(db),
   );
+  const newVisits = inserts.reduce((sum, { numAffectedRows }) => sum + Number(numAffectedRows), 0);
+  await noteGrowth(db, newVisits, 'visits', ['memberId', 'studioId']);
   const withoutList = fed.filter(({ membersListId }) => !membersListId).map(({ id }) => id);
   if (withoutList.length > 1) await moveToMostVisited(work, source.id, withoutList);
-  const newVisits = inserts.reduce((sum, { numAffectedRows }) => sum + Number(numAffectedRows), 0);
   return { newVisits, unmatchedVisits: plan.unmatchedVisits };
 }
 

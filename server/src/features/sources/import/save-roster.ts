@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
+import { noteGrowth } from '../../../core/database/table-growth';
 import type { Writing } from '../../../core/runtime';
-import { addMembers, FACT_COLUMNS } from '../../members';
+import { addMembers, FACT_COLUMNS, noteNewMembers } from '../../members';
 import { KNOWLEDGE_LAYOUT, MEMBER_LAYOUT } from '../plan/batches';
 import type { RosterChanges } from '../plan/change-list';
 import type { Progress } from './progress';
@@ -24,6 +25,7 @@ export async function saveRoster(
   for (const { studio, batches, haveVisited } of changes.newcomers) {
     await progress.save(batches, (batch) => addMembers(work, studio, factsIn(batch), haveVisited));
   }
+  await noteNewMembers(work, changes.newMemberCount);
   await progress.save(changes.changedMembers, (batch) =>
     sql`
       update members set (${FACT_COLUMNS}, updated_at) = row(facts.*, ${now}::timestamptz)
@@ -36,6 +38,7 @@ export async function saveRoster(
       select ${sourceId}, learned.* from ${rowsIn(batch, KNOWLEDGE_LAYOUT)} learned
     `.execute(db),
   );
+  await noteGrowth(db, changes.newMemberCount, 'source_members', ['memberId', 'sourceId']);
   await progress.save(changes.changedKnowledge, (batch) =>
     sql`
       update source_members set knowledge = learned.knowledge from ${rowsIn(batch, KNOWLEDGE_LAYOUT)} learned
