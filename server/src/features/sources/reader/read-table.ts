@@ -25,6 +25,9 @@ const OTHER_FORMATS = new Set([
   'webp',
 ]);
 
+/** A comment before it makes it invalid, but it is still no CSV. */
+const JSON_OPENING = /^(?:\/\*[^]*?\*\/\s*|(?:\/\/.*\r?\n\s*)*)(?:\{|\[\s*[[\]{])/;
+
 function decode(bytes: Uint8Array): string {
   try {
     return UTF8.decode(bytes);
@@ -44,7 +47,7 @@ export async function contentOf(bytes: Uint8Array): Promise<Content> {
   const opening = text.trimStart().slice(0, 1000);
   if (opening.slice(0, 4).includes('\0')) throw new ExportError('export_not_utf8');
   if (/^<[!?a-z]/i.test(opening)) throw new ExportError('export_web_page');
-  return { format: /^(?:\{|\[\s*[[\]{])/.test(opening) ? 'json' : 'csv', text };
+  return { format: JSON_OPENING.test(opening) ? 'json' : 'csv', text };
 }
 
 export function savedHeadersOf(mapping: Mapping): string[] {

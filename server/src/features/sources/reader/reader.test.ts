@@ -144,6 +144,8 @@ describe('a file that can’t be read', () => {
     ['export_web_page', '\n<!DOCTYPE html><title>Sign in</title>'],
     ['export_empty', '\n,,\n'],
     ['export_broken_json', '{"people": [{"id": 1}'],
+    ['export_broken_json', '// Members\r\n// All\r\n[{"id": 1}]'],
+    ['export_broken_json', '/* Members */ {"people": []}'],
     ['export_json_without_rows', '{"errors": [{"message": "Bad key"}]}'],
     ['export_broken_quotes', 'Name,Email\n"Ana,a@x.co\nBen,b@x.co'],
     ['export_too_many_parts', `[${'{},'.repeat(1_500_000)}{}]`],
