@@ -1,10 +1,12 @@
 import { exportAudit, listAudit } from '@bellwether/contract/audit/routes';
 import type { AuditFilter } from '@bellwether/contract/audit/schemas';
+import { getMe } from '@bellwether/contract/auth/routes';
 import { updateLocation } from '@bellwether/contract/locations/routes';
 import { logContact } from '@bellwether/contract/members/routes';
 import { updateMembership } from '@bellwether/contract/people/routes';
 import { updateProfile } from '@bellwether/contract/profile/routes';
-import { expect } from 'vitest';
+import { sql } from 'kysely';
+import { expect, onTestFinished } from 'vitest';
 import { test } from './support/fixtures';
 import { addMember } from './support/members';
 import { membershipOf } from './support/people';
@@ -59,4 +61,16 @@ test('the export reads as sentences, and a member named =1+1 stays text', async 
   const csv = await (await admin.request(exportAudit, { userId: desk.id })).text();
   expect(csv).toContain(",Sam Ortiz,logged a contact,'=1+1,Harbor Yoga,");
   expect(csv).not.toContain('knee');
+});
+
+test('a write whose entry cannot be stored fails, and leaves nothing', async ({
+  company: { server, desk },
+}) => {
+  await sql`alter table audit_log add constraint refuses check (false) not valid`.execute(server.db);
+  onTestFinished(
+    async () => void (await sql`alter table audit_log drop constraint refuses`.execute(server.db)),
+  );
+
+  expect((await desk.request(updateProfile, { name: 'Samuel Ortiz' })).ok).toBe(false);
+  expect(await desk.call(getMe)).toMatchObject({ name: 'Sam Ortiz' });
 });

@@ -22,7 +22,7 @@ export function wallClock(instant: Date | string, timeZone: string): string {
     clock = { format, at: null, shows: '' };
     clocks.set(timeZone, clock);
   }
-  const at = new Date(instant).getTime();
+  const at = new Date(instant).setUTCSeconds(0, 0);
   if (at !== clock.at) Object.assign(clock, { at, shows: clock.format.format(at).replace(' ', 'T') });
   return clock.shows;
 }

@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import { audienceOf, insertionOf, toAuditEntry, type AuditEntry } from './audit';
+import { sendAhead } from './database/query-pool';
 import type { Actor, JobOptions, Scope, Writing } from './runtime';
 
 interface QueuedJob extends JobOptions {
@@ -40,8 +41,8 @@ export async function transact<Given extends Scope & { actor?: Actor }, Result>(
   const result = await scope.db.transaction().execute(async (db) => {
     const written = await write({ ...scope, ...writing, db });
     const audit = insertionOf(entries, scope.now);
-    if (jobs.length > 0) await withJobs(audit, jobs).execute(db);
-    else if (entries.length > 0) await audit.execute(db);
+    if (entries.length + jobs.length > 0)
+      await sql`${sendAhead} ${jobs.length > 0 ? withJobs(audit, jobs) : audit}`.execute(db);
     return written;
   });
 

@@ -1,12 +1,12 @@
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import pg from 'pg';
 import { SetupError } from '../../config';
-import { camelCaseNames } from './camel-case-names';
+import { SnakeCaseDialect } from './camel-case-names';
 import { connectTo } from './connections';
 import { ForgivingPool } from './forgiving-pool';
 import type { DB } from './generated-types';
 import { migrate } from './migrate';
-import { withPreparedStatements } from './prepared-statements';
+import { queryPoolOver } from './query-pool';
 
 export type Db = Kysely<DB>;
 
@@ -44,14 +44,12 @@ export async function openDatabase(
   const { addPool, close } = connectTo(connectionString, onConnectionError);
   const pool = addPool({
     max: 10,
+    pipeline: true,
     types: rowTypes,
     options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   });
   const backgroundPool = addPool({ max: 5 }, ForgivingPool);
-  const db = new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
-    plugins: [camelCaseNames],
-  });
+  const db = new Kysely<DB>({ dialect: new SnakeCaseDialect({ pool: queryPoolOver(pool) }) });
 
   await pool.query('select').catch((error: NodeJS.ErrnoException) => {
     throw new SetupError(

@@ -1,6 +1,4 @@
-import { sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
-import type pg from 'pg';
-import { camelCaseNames } from './camel-case-names';
+import { sql } from 'kysely';
 
 const MAX_STATEMENTS = 1000;
 const MAX_PARAMETERS = 40;
@@ -17,7 +15,7 @@ const isLongList = (value: unknown): boolean => Array.isArray(value) && value.le
  * Names each statement, so that PostgreSQL parses and plans it once per connection. Bulk statements,
  * whose text differs each time, go unnamed.
  */
-export function withPreparedStatements(pool: pg.Pool): PostgresPool {
+export function createStatementNamer(): (text: string, values: unknown[]) => string | undefined {
   const names = new Map<string, string>();
 
   function newName(text: string, values: unknown[]): string | undefined {
@@ -26,16 +24,5 @@ export function withPreparedStatements(pool: pg.Pool): PostgresPool {
     return names.get(text);
   }
 
-  return {
-    end: () => pool.end(),
-    async connect() {
-      const client = await pool.connect();
-      async function query(text: string, values: unknown[]): Promise<unknown> {
-        const name = values.some(isLongList) ? undefined : (names.get(text) ?? newName(text, values));
-        const result = await client.query({ name, text, values, rowMode: 'array' });
-        return { command: result.command, rowCount: result.rowCount, rows: camelCaseNames.rowsOf(result) };
-      }
-      return { query, release: client.release } as PostgresPoolClient;
-    },
-  };
+  return (text, values) => (values.some(isLongList) ? undefined : (names.get(text) ?? newName(text, values)));
 }

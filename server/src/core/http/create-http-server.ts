@@ -1,6 +1,5 @@
 import { languageFor } from '@bellwether/contract/language';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import {
@@ -11,6 +10,7 @@ import {
   type LogLevel,
 } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import * as z from 'zod';
 import type { Config } from '../../config';
 import { MINUTE_MS } from '../calendar';
@@ -19,6 +19,16 @@ import { notFound, parseOrRefuse } from '../refusal';
 import { logOptions } from './request-log';
 
 const SLOWEST_UPLOAD_MS = 30 * MINUTE_MS;
+
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: {
+    directives: {
+      imgSrc: ["'self'", 'data:', 'blob:'],
+      connectSrc: ["'self'", 'blob:'],
+      upgradeInsecureRequests: null,
+    },
+  },
+});
 
 function sendFailure(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = explainFailure(error, request.log);
@@ -48,19 +58,9 @@ export async function createHttpServer(config: Config, level: LogLevel): Promise
 
   // Set beneath Fastify, whose hooks see neither Socket.IO's answers nor those to an unreadable address.
   http.addHook('onReady', async () => {
-    http.server.prependListener('request', (_request, response) =>
-      response.setHeader('strict-transport-security', 'max-age=31536000; includeSubDomains'),
+    http.server.prependListener('request', (request, response) =>
+      setSecurityHeaders(request, response, () => {}),
     );
-  });
-  await http.register(helmet, {
-    strictTransportSecurity: false,
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'blob:'],
-        upgradeInsecureRequests: null,
-      },
-    },
   });
   await http.register(cors, {
     origin: config.publicUrl,

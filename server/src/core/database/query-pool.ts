@@ -1,0 +1,36 @@
+import { sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import type pg from 'pg';
+import { camelCaseRows } from './camel-case-names';
+import { createStatementNamer } from './prepared-statements';
+
+const SEND_AHEAD = '/* send ahead */';
+
+/**
+ * Starts a statement in a transaction whose result nobody reads. The next one follows it without
+ * waiting, and fails if it failed.
+ */
+export const sendAhead = sql.raw(SEND_AHEAD);
+
+/** What Kysely sends its statements through. The pool must allow pipelining. */
+export function queryPoolOver(pool: pg.Pool): PostgresPool {
+  const nameOf = createStatementNamer();
+  return {
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      const unawaited: Promise<unknown>[] = [];
+
+      async function query(text: string, values: unknown[]): Promise<unknown> {
+        const answer = client.query({ name: nameOf(text, values), text, values, rowMode: 'array' });
+        if (text === 'begin' || text.startsWith(SEND_AHEAD)) {
+          unawaited.push(answer);
+          answer.catch(() => {});
+          return { rows: [] };
+        }
+        const [result] = await Promise.all([answer, ...unawaited.splice(0)]);
+        return { command: result.command, rowCount: result.rowCount, rows: camelCaseRows(result) };
+      }
+      return { query, release: client.release } as PostgresPoolClient;
+    },
+  };
+}
