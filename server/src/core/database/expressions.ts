@@ -12,9 +12,14 @@ export function unseenId(id: string): RawBuilder<string> {
   return sql<string>`(select ${id}::uuid)`;
 }
 
+/** Whether text that is folded already holds the search term. */
+export function holdsSearch(folded: Expression<unknown>, term: string): Expression<boolean> {
+  return sql<boolean>`strpos(${folded}, (select fold(${term}))) > 0`;
+}
+
 /** Whether the column holds the search term, ignoring case and accents. */
 export function matchesSearch(column: string, term: string): Expression<boolean> {
-  return sql<boolean>`strpos(fold(${sql.ref(column)}), (select fold(${term}))) > 0`;
+  return holdsSearch(sql`fold(${sql.ref(column)})`, term);
 }
 
 /** The person whose id is in that column. */

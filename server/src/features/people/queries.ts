@@ -17,17 +17,17 @@ export function selectColleagues(
   { db, actor }: Reading,
   { locationId, permission }: Pick<ColleagueQuery, 'locationId' | 'permission'>,
 ): SelectQueryBuilder<DB, 'users', Person> {
-  const everyone = db.selectFrom('grants').select('userId');
-  let staff = everyone;
-  if (locationId) staff = staff.where('locationId', '=', locationId);
-  else if (!actor.isAdmin)
-    staff = staff.where('locationId', '=', anyOf(actor.grants.map((grant) => grant.locationId)));
-  if (permission) staff = staff.where(sql<boolean>`${permission} = any(permissions)`);
-
+  const locationIds = locationId
+    ? [locationId]
+    : !actor.isAdmin && actor.grants.map((grant) => grant.locationId);
+  const isThere = locationIds ? sql`location_id = any(${locationIds})` : sql`true`;
+  const holdsIt = permission ? sql`${permission} = any(permissions)` : sql`true`;
   return db
     .selectFrom('users')
     .select(['id', 'name', 'photoUrl'])
-    .where('id', 'in', staff.unionAll(everyone.where('locationId', 'is', null)));
+    .where(
+      sql<boolean>`id in (select user_id from grants where location_id is null or ${isThere} and ${holdsIt})`,
+    );
 }
 
 export function listColleagues(

@@ -4,7 +4,7 @@ import type * as routes from '@bellwether/contract/supplies/routes';
 import type { InventoryItem } from '@bellwether/contract/supplies/schemas';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { heldAtRow } from '../../core/access/rights';
-import { matchesSearch } from '../../core/database/expressions';
+import { holdsSearch } from '../../core/database/expressions';
 import type { DB } from '../../core/database/generated-types';
 import { fetchPage } from '../../core/database/paging';
 import type { Reading } from '../../core/runtime';
@@ -38,7 +38,7 @@ export function listInventory(
   { locationId, search, low, ...paging }: Parsed<typeof routes.listInventory>,
 ): Promise<Page<InventoryItem>> {
   let query = visibleItems(reading, locationId).select([...ITEM_FIELDS, 'isStocked', 'sortName']);
-  if (search) query = query.where(matchesSearch('name', search));
+  if (search) query = query.where(holdsSearch(sql.ref('sortName'), search));
   if (low) query = query.where('isStocked', 'is', false);
   return fetchPage(query, paging, ['isStocked', 'sortName', 'id']);
 }
