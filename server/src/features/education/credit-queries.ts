@@ -31,7 +31,7 @@ export function loadBalance({ db }: Scope, userId: string): Promise<CreditBalanc
   return db.selectFrom('users').select(BALANCE_FIELDS).where('id', '=', userId).executeTakeFirstOrThrow();
 }
 
-export async function loadBalanceFor(reading: Reading, userId: string): Promise<CreditBalance> {
+export async function getBalance(reading: Reading, userId: string): Promise<CreditBalance> {
   await reachLearner(reading, userId, 'credits.award');
   return loadBalance(reading, userId);
 }

@@ -3,7 +3,7 @@ import type { Endpoint } from '../../core/runtime';
 import { serve, serveWrite } from '../../core/serve';
 import { changeCredits } from './change-credits';
 import { confirmCompletion, markCompletion } from './complete-module';
-import { listBalances, listCreditEntries, loadBalanceFor } from './credit-queries';
+import { getBalance, listBalances, listCreditEntries } from './credit-queries';
 import { loadTrainingTable } from './load-table';
 import { dismissCompletion, undoCompletion } from './remove-completion';
 import { createModule, deleteModule, updateModule } from './save-module';
@@ -20,7 +20,7 @@ export const endpoints: Endpoint[] = [
   serveWrite(routes.undoCompletion, undoCompletion),
 
   serve(routes.listBalances, listBalances),
-  serve(routes.getBalance, (reading, { id }) => loadBalanceFor(reading, id)),
+  serve(routes.getBalance, (reading, { id }) => getBalance(reading, id)),
   serve(routes.listCreditEntries, listCreditEntries),
   serveWrite(routes.changeCredits, changeCredits),
 ];

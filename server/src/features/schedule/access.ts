@@ -1,10 +1,10 @@
 import { can, type Rights } from '@bellwether/contract/permissions';
-import type { Shift } from '@bellwether/contract/schedule/schemas';
+import type { Shift, Template } from '@bellwether/contract/schedule/schemas';
 import { lockByName } from '../../core/database/expressions';
 import { notFound } from '../../core/refusal';
 import type { Reading, Work, Writing } from '../../core/runtime';
 import { loadLocation, type StoredLocation } from '../locations';
-import { loadShift } from './queries';
+import { loadShift, TEMPLATE_FIELDS } from './queries';
 
 type ScheduleTable = 'shifts' | 'scheduleTemplates' | 'coverageRequests' | 'timeOffRequests';
 
@@ -46,4 +46,17 @@ export async function lockShiftFor(
   const shift = await loadShift(work, id);
   if (!maySee(work.actor, shift)) throw notFound();
   return { location, shift };
+}
+
+export async function lockTemplateFor(
+  work: Work,
+  id: string,
+): Promise<{ location: StoredLocation; template: Template }> {
+  const location = await lockScheduleOf(work, 'scheduleTemplates', id);
+  const template = await work.db
+    .selectFrom('scheduleTemplates')
+    .select(TEMPLATE_FIELDS)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  return { location, template };
 }

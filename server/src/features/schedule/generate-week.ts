@@ -7,11 +7,10 @@ import { sql } from 'kysely';
 import { anyOf } from '../../core/database/expressions';
 import type { Work } from '../../core/runtime';
 import type { StoredLocation } from '../locations';
-import { lockPeople, lockSchedule } from './access';
+import { lockPeople, lockSchedule, lockTemplateFor } from './access';
 import { obstaclesTo } from './eligibility';
 import { selectWeek } from './queries';
 import { loadRoster, toBooking, type Roster } from './roster';
-import { lockTemplateFor } from './templates';
 import { hasNoLength, timerFor } from './shift-times';
 import { addShifts, type ShiftToAdd } from './write-shifts';
 

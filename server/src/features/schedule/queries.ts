@@ -1,11 +1,19 @@
 import { shiftDay } from '@bellwether/contract/days';
 import type { Person } from '@bellwether/contract/people/schemas';
-import type { Shift, WeekAtLocation } from '@bellwether/contract/schedule/schemas';
+import type { Shift, Slot, WeekAtLocation } from '@bellwether/contract/schedule/schemas';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { anyOf, personIn } from '../../core/database/expressions';
 import type { DB } from '../../core/database/generated-types';
 import { notFound } from '../../core/refusal';
 import type { Scope } from '../../core/runtime';
+
+export const TEMPLATE_FIELDS = [
+  'id',
+  'locationId',
+  'name',
+  'revision',
+  sql<Slot[]>`slots`.as('slots'),
+] as const;
 
 export type ShiftQuery = SelectQueryBuilder<DB, 'shifts', Shift>;
 

@@ -2,38 +2,22 @@ import { DONE, type Done, type Page, type PageQuery } from '@bellwether/contract
 import type { Parsed } from '@bellwether/contract/route';
 import type * as routes from '@bellwether/contract/schedule/routes';
 import type { NewTemplate, Slot, Template } from '@bellwether/contract/schedule/schemas';
-import { sql } from 'kysely';
 import { fetchPage } from '../../core/database/paging';
-import { conflict, invalid, notFound } from '../../core/refusal';
+import { conflict, invalid } from '../../core/refusal';
 import type { Reading, Work } from '../../core/runtime';
-import type { StoredLocation } from '../locations';
-import { lockScheduleOf } from './access';
+import { lockTemplateFor } from './access';
+import { TEMPLATE_FIELDS } from './queries';
 import { selectTeam } from './roster';
-
-const COLUMNS = ['id', 'locationId', 'name', 'revision', sql<Slot[]>`slots`.as('slots')] as const;
 
 export function listTemplates(
   { db }: Reading,
   { locationId, ...paging }: PageQuery & { locationId: string },
 ): Promise<Page<Template>> {
   return fetchPage(
-    db.selectFrom('scheduleTemplates').select(COLUMNS).where('locationId', '=', locationId),
+    db.selectFrom('scheduleTemplates').select(TEMPLATE_FIELDS).where('locationId', '=', locationId),
     paging,
     ['name', 'id'],
   );
-}
-
-export async function lockTemplateFor(
-  work: Work,
-  id: string,
-): Promise<{ location: StoredLocation; template: Template }> {
-  const location = await lockScheduleOf(work, 'scheduleTemplates', id);
-  const template = await work.db
-    .selectFrom('scheduleTemplates')
-    .select(COLUMNS)
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(notFound);
-  return { location, template };
 }
 
 /** Someone who has left may stay in a template that already named them. */
@@ -54,7 +38,7 @@ export async function createTemplate(work: Work, { slots, ...template }: NewTemp
   const after = await work.db
     .insertInto('scheduleTemplates')
     .values({ ...template, slots: JSON.stringify(slots) })
-    .returning(COLUMNS)
+    .returning(TEMPLATE_FIELDS)
     .executeTakeFirstOrThrow();
   work.record('schedule_template.created', { after });
   return after;
@@ -78,7 +62,7 @@ export async function updateTemplate(
     .updateTable('scheduleTemplates')
     .set({ name, slots: JSON.stringify(slots), revision: revision + 1 })
     .where('id', '=', id)
-    .returning(COLUMNS)
+    .returning(TEMPLATE_FIELDS)
     .executeTakeFirstOrThrow();
   work.record('schedule_template.updated', {
     before: withSlotsNotIn(before, after),

@@ -52,7 +52,7 @@ async function loadImport(db: Db, id: string): Promise<Import> {
   return withLocalTime(await query.$castTo<SummaryRow & ImportResult>().executeTakeFirstOrThrow(notFound));
 }
 
-export async function loadImportFor(reading: Reading, id: string): Promise<Import> {
+export async function getImport(reading: Reading, id: string): Promise<Import> {
   const found = await loadImport(reading.db, id);
   await loadSourceFor(reading, found.sourceId);
   return found;

@@ -3,7 +3,7 @@ import { bearerToken } from '../../core/http/mount-endpoints';
 import type { Endpoint } from '../../core/runtime';
 import { serve, serveWrite } from '../../core/serve';
 import { authorizeSources, loadSourceByToken, loadSourceFor } from './access';
-import { listImports, loadImportFor } from './history';
+import { getImport, listImports } from './history';
 import { importExport, previewExport } from './import-export';
 import { matchSource } from './match-source';
 import { loadHeldPush, pushExport } from './push-export';
@@ -23,7 +23,7 @@ export const endpoints: Endpoint[] = [
   serveWrite(routes.updateSource, updateSource),
   serve(routes.removeSource, removeSource),
   serve(routes.listImports, listImports),
-  serve(routes.getImport, (reading, { id }) => loadImportFor(reading, id)),
+  serve(routes.getImport, (reading, { id }) => getImport(reading, id)),
 
   serve(routes.matchSource, async (reading, { locationId = null }, { request }) => {
     authorizeSources(reading, locationId);

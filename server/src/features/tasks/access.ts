@@ -6,6 +6,7 @@ import { conflict, forbidden, invalid, notFound } from '../../core/refusal';
 import type { Reading, Scope, Work } from '../../core/runtime';
 import { loadBoard } from './board-queries';
 import { selectTasks, withToday, type StoredTask, type TaskQuery, type TaskRow } from './queries';
+import { loadRoutine, type StoredRoutine } from './routines/queries';
 
 type BoardId = string | Expression<string>;
 type Destination = Pick<Column, 'boardId' | 'state'> & Pick<Board, 'locationId' | 'isArchived'>;
@@ -89,4 +90,10 @@ export async function requireAssignable(
 ): Promise<void> {
   if (!mayWorkTasks(await loadRights(db, userId), locationId))
     throw invalid('assignee_without_access', 'assigneeId');
+}
+
+export async function loadRoutineFor(reading: Reading, id: string): Promise<StoredRoutine> {
+  const routine = await loadRoutine(reading, id);
+  reading.authorize(routine.locationId);
+  return routine;
 }

@@ -3,7 +3,7 @@ import * as routes from '@bellwether/contract/tasks/routes';
 import * as routineRoutes from '@bellwether/contract/tasks/routine-routes';
 import type { Endpoint } from '../../core/runtime';
 import { serve, serveWrite } from '../../core/serve';
-import { loadTaskFor } from './access';
+import { loadRoutineFor, loadTaskFor } from './access';
 import { listBoards, loadBoardWithCards } from './board-queries';
 import { addItem, deleteItem, updateItem } from './checklist';
 import { addColumn, deleteColumn, updateColumn } from './columns';
@@ -11,7 +11,7 @@ import { addComment, deleteComment, listComments, updateComment } from './commen
 import { createTask } from './create-task';
 import { moveTask } from './move-task';
 import { listTasks } from './queries';
-import { listOccurrences, listRoutines, loadRoutineFor } from './routines/queries';
+import { listOccurrences, listRoutines } from './routines/queries';
 import { createRoutine, deleteRoutine, updateRoutine } from './routines/save-routine';
 import { clearDoneCards, createBoard, updateBoard } from './save-board';
 import { deleteTask, updateTask } from './update-task';
@@ -42,7 +42,9 @@ export const endpoints: Endpoint[] = [
 
   serve(routineRoutes.listRoutines, listRoutines),
   serve(routineRoutes.getRoutine, (reading, { id }) => loadRoutineFor(reading, id)),
-  serve(routineRoutes.listOccurrences, listOccurrences),
+  serve(routineRoutes.listOccurrences, async (reading, { id, ...paging }) =>
+    listOccurrences(reading, await loadRoutineFor(reading, id), paging),
+  ),
   serveWrite(routineRoutes.createRoutine, createRoutine),
   serveWrite(routineRoutes.updateRoutine, updateRoutine),
   serveWrite(routineRoutes.deleteRoutine, deleteRoutine),

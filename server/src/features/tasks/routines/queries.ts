@@ -1,4 +1,4 @@
-import type { Page } from '@bellwether/contract/primitives';
+import type { Page, PageQuery } from '@bellwether/contract/primitives';
 import type { Parsed } from '@bellwether/contract/route';
 import type * as routes from '@bellwether/contract/tasks/routine-routes';
 import { MISSED_WITHIN_DAYS, nextOccurrence } from '@bellwether/contract/tasks/rules';
@@ -12,6 +12,8 @@ import { fetchPage } from '../../../core/database/paging';
 import { notFound } from '../../../core/refusal';
 import type { Reading, Scope } from '../../../core/runtime';
 import { timeZoneAt } from '../queries';
+
+export type StoredRoutine = Routine & { today: string };
 
 type RoutineRow = Selectable<DB['routines']> &
   Pick<Routine, 'assignee'> & { timezone: string; undoneDays: string[] };
@@ -35,7 +37,7 @@ function outcomeOf(day: string, completedOn: string | null, today: string): Occu
   return day < today ? 'missed' : 'open';
 }
 
-function toRoutine({ now }: Scope, row: RoutineRow): Routine & { today: string } {
+function toRoutine({ now }: Scope, row: RoutineRow): StoredRoutine {
   const today = localDay(now, row.timezone);
   return {
     ...row,
@@ -45,10 +47,8 @@ function toRoutine({ now }: Scope, row: RoutineRow): Routine & { today: string }
   };
 }
 
-export async function loadRoutineFor(reading: Reading, id: string): Promise<Routine & { today: string }> {
-  const row = await selectRoutines(reading).where('id', '=', id).executeTakeFirstOrThrow(notFound);
-  reading.authorize(row.locationId);
-  return toRoutine(reading, row);
+export async function loadRoutine(scope: Scope, id: string): Promise<StoredRoutine> {
+  return toRoutine(scope, await selectRoutines(scope).where('id', '=', id).executeTakeFirstOrThrow(notFound));
 }
 
 export async function listRoutines(
@@ -63,11 +63,11 @@ export async function listRoutines(
 }
 
 export async function listOccurrences(
-  reading: Reading,
-  { id, ...paging }: Parsed<typeof routes.listOccurrences>,
+  { db }: Scope,
+  { id, today }: StoredRoutine,
+  paging: PageQuery,
 ): Promise<Page<Occurrence>> {
-  const { today } = await loadRoutineFor(reading, id);
-  const tasks = reading.db
+  const tasks = db
     .selectFrom('tasks')
     .select(['id', 'routineDay', 'completedOn', 'checklist'])
     .select(personIn<Occurrence['assignee']>('assigneeId').as('assignee'))

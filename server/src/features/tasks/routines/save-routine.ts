@@ -6,8 +6,7 @@ import type { NewRoutine, Routine, RoutinePlan } from '@bellwether/contract/task
 import { invalid, notFound } from '../../../core/refusal';
 import type { Work } from '../../../core/runtime';
 import { loadLocation } from '../../locations';
-import { requireAssignable } from '../access';
-import { loadRoutineFor } from './queries';
+import { loadRoutineFor, requireAssignable } from '../access';
 import { runRoutinesAt } from './run-routines';
 
 function snapshotOf(routine: Routine): { id: string; [field: string]: unknown } {
