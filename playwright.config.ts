@@ -1,6 +1,21 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/find-chromium';
 
+const UNWANTED_FEATURES = [
+  // Every window would load these pages of the address bar, which take as long as the app does.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's own, which keeps Chromium steady and off the network.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './server/test/support/template-database.ts',
@@ -11,8 +26,11 @@ export default defineConfig({
   forbidOnly: true,
   reporter: 'list',
   use: {
-    // Without a graphics card, emulating one costs more than drawing in software.
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Without a graphics card, emulating one costs more than drawing in software.
+      args: ['--disable-gpu', `--disable-features=${UNWANTED_FEATURES.join()}`],
+    },
     actionTimeout: 15_000,
     locale: 'en-US',
     timezoneId: 'America/New_York',
