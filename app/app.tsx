@@ -8,6 +8,7 @@ import { LayerHost } from '@/components/ui/layer';
 import { GestureRoot } from '@/components/ui/swipe-row';
 import { Toasts } from '@/components/ui/toasts';
 import { ServicesContext } from '@/hooks/use-services';
+import { wordsLoaded } from '@/src/i18n';
 import type { Services } from '@/src/services/services';
 import { watchDevice } from '@/src/services/watch-device';
 import { restoreStores } from '@/src/store/create-persisted-store';
@@ -19,7 +20,7 @@ void preventAutoHideAsync();
 export function App({ services }: { services: Services }): ReactElement {
   const [isRestored, setIsRestored] = useState(false);
   useEffect(() => {
-    void restoreStores().then(() => {
+    void Promise.all([restoreStores(), wordsLoaded]).then(() => {
       setIsRestored(true);
       hideSplash();
     });

@@ -3,6 +3,7 @@ import type { Me, MeToday } from '@bellwether/contract/auth/schemas';
 import { can } from '@bellwether/contract/permissions';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
+import { CODE_KEY } from '@/src/api/code';
 import { refreshQueries } from '@/src/api/refresh-queries';
 import { deviceLanguage, i18n } from '@/src/i18n';
 import { cacheEntryFor } from './use-read';
@@ -40,7 +41,7 @@ export function useLiveMe(): UseQueryResult<Me> {
     if (!before || !me) return;
     if (hasLostAccess(before, me))
       void client.resetQueries({
-        predicate: ({ queryKey }) => queryKey[0] !== getMe.url && queryKey[0] !== 'screen',
+        predicate: ({ queryKey }) => queryKey[0] !== getMe.url && queryKey[0] !== CODE_KEY,
       });
     else if (isNewDay(before, me)) void refreshQueries(client);
   }, [client, me]);

@@ -1,7 +1,6 @@
-import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from '@/components/ui/keyboard';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import mark from '@/assets/images/splash-icon.png';

@@ -1,10 +1,10 @@
 import type { Message } from '@bellwether/contract/chat/schemas';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
+import { Picture } from '@/components/ui/picture';
 import { Sheet } from '@/components/ui/sheet';
 import { Stack } from '@/components/ui/stack';
 import { Tappable } from '@/components/ui/tappable';
@@ -37,7 +37,7 @@ function PictureSheet({ file, onClose }: Props & { onClose: () => void }): React
         />
       }
     >
-      <Image
+      <Picture
         source={original ?? thumbnail}
         accessibilityLabel={file.fileName}
         contentFit="contain"
@@ -48,14 +48,14 @@ function PictureSheet({ file, onClose }: Props & { onClose: () => void }): React
 }
 
 /** Its frame has a fixed size, so that the list doesn't jump when the picture arrives. */
-function Picture({ file }: Props): ReactElement {
+function InlinePicture({ file }: Props): ReactElement {
   const uri = useImageUri(file.thumbnailUrl);
   const sheet = useSheet();
   return (
     <>
       <Tappable aria-label={file.fileName} onPress={sheet.open} style={styles.frame}>
         {uri ? (
-          <Image source={uri} accessibilityLabel={file.fileName} style={StyleSheet.absoluteFill} />
+          <Picture source={uri} accessibilityLabel={file.fileName} style={StyleSheet.absoluteFill} />
         ) : (
           <Icon name="image" tone="muted" size={32} />
         )}
@@ -69,7 +69,7 @@ export function MessageFile({ file }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const download = useDownload();
-  if (file.thumbnailUrl) return <Picture file={file} />;
+  if (file.thumbnailUrl) return <InlinePicture file={file} />;
   return (
     <Tappable onPress={() => download.openFile(file)} style={styles.document}>
       <Icon name="document-text" size={28} />

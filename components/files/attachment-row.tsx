@@ -1,12 +1,12 @@
 import { deleteAttachment } from '@bellwether/contract/files/routes';
 import type { Attachment } from '@bellwether/contract/files/schemas';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmSheet } from '@/components/ui/confirm';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
+import { Picture } from '@/components/ui/picture';
 import { Row } from '@/components/ui/row';
 import { useDownload, useImageUri } from '@/hooks/use-files';
 import { useFormat } from '@/hooks/use-format';
@@ -20,7 +20,7 @@ function Thumbnail({ attachment }: { attachment: Attachment }): ReactElement {
   return (
     <View aria-hidden style={styles.thumbnail}>
       {uri ? (
-        <Image source={uri} alt="" style={StyleSheet.absoluteFill} />
+        <Picture source={uri} alt="" style={StyleSheet.absoluteFill} />
       ) : (
         <Icon name={attachment.mime.startsWith('image/') ? 'image' : 'document-text'} size={24} />
       )}

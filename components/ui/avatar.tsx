@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useImageUri } from '@/hooks/use-files';
 import { color, corner } from '@/src/theme';
+import { Picture } from './picture';
 import { Text } from './text';
 
 interface Props {
@@ -18,7 +18,7 @@ function initialsOf(name: string): string {
 
 function Photo({ url }: { url: string }): ReactElement | null {
   const uri = useImageUri(url);
-  return uri ? <Image source={uri} alt="" style={StyleSheet.absoluteFill} /> : null;
+  return uri ? <Picture source={uri} alt="" style={StyleSheet.absoluteFill} /> : null;
 }
 
 export function Avatar({ name, photoUrl, size = 40 }: Props): ReactElement {

@@ -5,9 +5,9 @@ import { wordings, type WordingValues } from '@bellwether/contract/wording';
 import { addWordingFormats } from '@bellwether/contract/wording-formats';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
+import resourcesToBackend from 'i18next-resources-to-backend';
 import { initReactI18next } from 'react-i18next';
 import * as en from './locales/en';
-import * as es from './locales/es';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -25,12 +25,21 @@ export function localeFor(language: string): string {
 }
 
 export const i18n = createInstance();
-void i18n.use(initReactI18next).init({
-  lng: deviceLanguage,
-  fallbackLng: 'en',
-  resources: { en: { translation: { ...en } }, es: { translation: { ...es } satisfies typeof en } },
-  interpolation: { escapeValue: false },
-});
+
+// English is built in, and stands in if a browser can't fetch the Spanish.
+const spanish = resourcesToBackend(async (): Promise<typeof en> => ({ ...(await import('./locales/es')) }));
+
+export const wordsLoaded = i18n
+  .use(spanish)
+  .use(initReactI18next)
+  .init({
+    lng: deviceLanguage,
+    fallbackLng: 'en',
+    resources: { en: { translation: { ...en } } },
+    partialBundledLanguages: true,
+    interpolation: { escapeValue: false },
+    react: { useSuspense: false },
+  });
 addWordingFormats(i18n);
 for (const language of Language.options) {
   for (const wording of wordings) i18n.addResourceBundle(language, 'contract', wording[language], true);
