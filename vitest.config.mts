@@ -4,7 +4,7 @@ export default defineConfig({
   test: {
     include: ['{contract,server}/**/*.test.ts'],
     globalSetup: 'server/test/support/template-database.ts',
-    maxWorkers: 2,
+    maxWorkers: 3,
     // Each test has a server and database of its own, so the files can share loaded modules.
     isolate: false,
     restoreMocks: true,

@@ -1,13 +1,16 @@
 import { once } from 'node:events';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { startExpo } from './expo';
 
 const OUTPUT = 'dist/web';
 
+// By itself, Metro would use only one of two cores.
+const workers = `--max-workers=${availableParallelism()}`;
 const [exitCode] = await once(
-  startExpo(['export', '--platform', 'web', '--source-maps', '--output-dir', OUTPUT]),
+  startExpo(['export', '--platform', 'web', '--source-maps', '--output-dir', OUTPUT, workers]),
   'exit',
 );
 if (exitCode !== 0) process.exit(1);
