@@ -1,8 +1,9 @@
 import { getBoard } from '@bellwether/contract/tasks/board-routes';
+import { usePrefetchQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BoardPane } from '@/components/tasks/board/board-pane';
+import { BoardPane, canvasCode } from '@/components/tasks/board/board-pane';
 import { TaskDetail } from '@/components/tasks/detail/task-detail';
 import { IconButton } from '@/components/ui/icon-button';
 import { Loaded } from '@/components/ui/loaded';
@@ -20,6 +21,7 @@ export default function BoardScreen(): ReactElement {
   const { boardId = '' } = useParams<'Board'>();
   const { selectedId, deselect } = useSelection('Task');
   const board = useRead(getBoard, { id: boardId });
+  usePrefetchQuery(canvasCode);
   useOnLocationSwitch(() => navigation.navigate('Tasks', { section: 'boards' }));
 
   return (

@@ -1,6 +1,6 @@
 import { DueTasksBadge } from '@/components/tasks/due-tasks-badge';
 import type { TasksSection } from '@/components/tasks/tasks-frame';
-import type { Screens } from '@/src/navigation';
+import type { ScreenEntry, Screens } from '@/src/navigation';
 
 declare module '@/src/navigation' {
   interface ScreenParams {
@@ -13,11 +13,13 @@ declare module '@/src/navigation' {
   }
 }
 
+const loadTasks: ScreenEntry['load'] = async () => (await import('./code')).tasks;
+
 export const tasksScreens: Screens = {
   Tasks: {
     path: 'tasks/:section?',
     title: 'tasks.title',
-    load: () => import('./tasks-screen'),
+    load: loadTasks,
     access: ['tasks.work', 'studio_requests.submit', 'studio_requests.review'],
     spansLocations: true,
     parent: 'More',
@@ -26,7 +28,7 @@ export const tasksScreens: Screens = {
   Task: {
     path: 'task/:id',
     title: 'tasks.one',
-    load: () => import('./tasks-screen'),
+    load: loadTasks,
     access: 'tasks.work',
     spansLocations: true,
     parent: 'Tasks',
@@ -34,7 +36,7 @@ export const tasksScreens: Screens = {
   Board: {
     path: 'boards/:boardId',
     title: 'tasks.boards.one',
-    load: () => import('./board-screen'),
+    load: async () => (await import('./code')).board,
     access: 'tasks.work',
     spansLocations: true,
     parent: 'Tasks',
@@ -42,7 +44,7 @@ export const tasksScreens: Screens = {
   Routine: {
     path: 'routines/:id',
     title: 'tasks.routines.one',
-    load: () => import('./tasks-screen'),
+    load: loadTasks,
     access: 'boards.manage',
     spansLocations: true,
     parent: 'Tasks',
@@ -50,7 +52,7 @@ export const tasksScreens: Screens = {
   StudioRequest: {
     path: 'studio-requests/:id',
     title: 'studio_requests.one',
-    load: () => import('./tasks-screen'),
+    load: loadTasks,
     access: ['studio_requests.submit', 'studio_requests.review'],
     spansLocations: true,
     parent: 'Tasks',

@@ -44,11 +44,13 @@ function QuietHoursSheet({ quietHours, onClose }: Props & { onClose: () => void 
         <MomentField grow mode="time" label={t('notifications.quiet_from')} {...form.field('from')} />
         <MomentField grow mode="time" label={t('notifications.quiet_until')} {...form.field('until')} />
       </Inline>
-      <SelectField
-        label={t('locations.timezone')}
-        options={[...zones].map((zone) => ({ value: zone, label: format.timeZone(zone) }))}
-        {...form.field('timezone')}
-      />
+      {zones.size > 1 && (
+        <SelectField
+          label={t('locations.timezone')}
+          options={[...zones].map((zone) => ({ value: zone, label: format.timeZone(zone) }))}
+          {...form.field('timezone')}
+        />
+      )}
       {(isAdmin || grants.some(({ role }) => role === 'manager')) && (
         <Text variant="detail">{t('notifications.quiet_manager_hint')}</Text>
       )}

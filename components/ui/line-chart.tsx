@@ -2,6 +2,7 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import Svg, { Circle, Line, Polygon, Polyline, Text } from 'react-native-svg';
 import { useFormat } from '@/hooks/use-format';
+import { useIsWide } from '@/hooks/use-is-wide';
 import { color, ink } from '@/src/theme';
 
 interface Point {
@@ -38,9 +39,10 @@ function unbrokenRuns(points: Point[]): Point[][] {
   return runs;
 }
 
-export function LineChart({ points, height }: { points: Point[]; height: number }): ReactElement {
+export function LineChart({ points }: { points: Point[] }): ReactElement {
   const format = useFormat();
   const [width, setWidth] = useState(0);
+  const height = useIsWide() ? 200 : 132;
   const ticks = ticksFor(points.map(({ value }) => value));
   const [low, high] = [Math.min(...ticks), Math.max(...ticks)];
   const lastStep = points.at(-1)?.step ?? 0;

@@ -44,7 +44,7 @@ beforeAll(async () => {
     server.once('message', resolve).once('exit', () => reject(new Error('The seeded server did not start.'))),
   );
   // Transforming the screens takes long, so it is done while the server seeds.
-  await Promise.all(screens.map(({ load }) => load()));
+  await Promise.all([...screens.map(({ load }) => load()), import('@/components/tasks/board/board-canvas')]);
   const { url, now } = await started;
   jest.spyOn(Date, 'now').mockImplementation(() => now + Math.round(process.uptime() * 1000));
   // A real server answers when it likes, and not inside act().
