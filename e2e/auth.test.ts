@@ -39,6 +39,7 @@ test('two tabs both stay signed in as tokens expire, and sign out together', asy
   const underWay = new Set();
   let lastAnswerAt = Date.now();
   device.on('request', (request) => underWay.add(request));
+  device.on('requestfailed', (request) => underWay.delete(request));
   device.on('response', (response) => {
     underWay.delete(response.request());
     lastAnswerAt = Date.now();

@@ -36,11 +36,11 @@ export default function SalesScreen(): ReactElement {
   };
 
   const list = (
-    <AtOneLocation keepsState title={t('members.title')}>
+    <AtOneLocation keepsState {...frame}>
       {renderSection}
     </AtOneLocation>
   );
-  if (section === 'goals' && !id) return list;
+  if (!id && (section === 'goals' || !current)) return list;
   return (
     <SplitView
       list={list}

@@ -46,7 +46,7 @@ export function PortfolioTable({
     section: 'active' | 'frozen' | 'lapsed' | 'contacts',
   ): Column<Line> => ({
     title: t(`dashboard.columns.${section}`),
-    width: 84,
+    width: 76,
     sortBy: (line) => line[figure],
     render: ({ [figure]: value }) => (typeof value === 'number' ? format.number(value) : '–'),
     onOpen: ({ id }) => openPath(`/sales/${section}`, id),
@@ -58,7 +58,7 @@ export function PortfolioTable({
     count('contacts', 'contacts'),
     {
       title: t('dashboard.columns.sales'),
-      width: isWide ? 116 : 76,
+      width: isWide ? 100 : 76,
       isKey: true,
       sortBy: (line) => line.salesAmount,
       render: (line) => format.money(line.salesAmount, line.currency),
@@ -66,7 +66,7 @@ export function PortfolioTable({
     },
     {
       title: t('dashboard.columns.target'),
-      width: isWide ? 180 : 136,
+      width: isWide ? 168 : 136,
       isKey: true,
       sortBy: (line) => line.progress,
       render: ({ progress, today }) =>

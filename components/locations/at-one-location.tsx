@@ -28,7 +28,7 @@ export function AtOneLocation({ title, tabs, keepsState, children }: Props): Rea
   if (current) return <Fragment key={keepsState ? undefined : current.id}>{children(current)}</Fragment>;
 
   return (
-    <Screen title={title} subtitle={t('locations.choose')}>
+    <Screen isFullWidth title={title} subtitle={t('locations.choose')}>
       {tabs}
       {locations.length === 0 ? (
         <EmptyState
@@ -40,6 +40,7 @@ export function AtOneLocation({ title, tabs, keepsState, children }: Props): Rea
       ) : (
         <RowGroup>
           <OptionList
+            linkIcon="location"
             options={locations.map(({ id, name }) => ({ value: id, label: name }))}
             onChoose={chooseLocation}
           />

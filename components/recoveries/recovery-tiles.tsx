@@ -9,6 +9,9 @@ import { useFormat } from '@/hooks/use-format';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { space } from '@/src/theme';
 
+// At full size, it would break in the middle on a small phone.
+const LONG_AMOUNT = /[^ ]{7}/;
+
 export interface ReportProps {
   report: RecoveryReport;
   onOpen: (figure: RecoveryFigure) => void;
@@ -26,7 +29,7 @@ function Tile({ label, value, rule, onPress }: TileProps): ReactElement {
   return (
     <Card onPress={onPress} style={styles.tile}>
       <Text variant="label">{label}</Text>
-      <Text variant="title">{value || '–'}</Text>
+      <Text variant={value && LONG_AMOUNT.test(value) ? 'section' : 'title'}>{value || '–'}</Text>
       <Text variant="detail">{rule}</Text>
     </Card>
   );

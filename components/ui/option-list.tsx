@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { IconName } from '@/src/navigation';
 import { space } from '@/src/theme';
 import { Button } from './button';
 import type { Option } from './chips';
@@ -17,6 +18,8 @@ interface Props<Value> {
   options: Option<Value>[];
   value?: Value | null;
   onChoose: (value: Value) => void;
+  /** For options that lead somewhere, which then look like a menu's rows. */
+  linkIcon?: IconName;
 }
 
 const folded = (text: string): string =>
@@ -30,6 +33,7 @@ export function OptionList<Value extends string | number>({
   options,
   value,
   onChoose,
+  linkIcon,
 }: Props<Value>): ReactElement {
   const { t } = useTranslation();
   const [search, setSearch] = useState<string>();
@@ -51,6 +55,8 @@ export function OptionList<Value extends string | number>({
           key={option.value}
           title={option.label}
           detail={option.detail}
+          icon={linkIcon}
+          hasChevron={linkIcon !== undefined}
           isSelected={option.value === value}
           trailing={option.value === value && <Icon name="checkmark" />}
           onPress={() => onChoose(option.value)}

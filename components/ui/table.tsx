@@ -153,7 +153,7 @@ export function Table<Line extends { id: string; name: string }>({
 
 const styles = StyleSheet.create({
   table: { flexDirection: 'row', gap: 0, paddingVertical: 0, paddingEnd: 0 },
-  names: { width: '32%', maxWidth: 240 },
+  names: { width: '32%', maxWidth: 184 },
   figures: { flexGrow: 1, paddingEnd: space.base },
   heading: { height: size.touch, flexDirection: 'row', alignItems: 'center', gap: 2 },
   headingOfFigures: { justifyContent: 'flex-end' },

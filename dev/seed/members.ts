@@ -62,10 +62,13 @@ async function replayCalls(work: Writing, studio: SampleStudio, roster: Roster, 
     .execute();
   const dueIds = new Set(due.map(({ id }) => id));
 
-  for (const { id, externalId, visitsAgo } of roster) {
-    if (!dueIds.has(id) || chance(externalId, 'overlooked') < 0.15) continue;
-    if (chance(externalId, day, 'called') > (ago < 14 ? 0.14 : 0.35)) continue;
+  for (const { id, externalId, visitsAgo, freeze } of roster) {
+    if (!dueIds.has(id)) continue;
     const comesBackSoon = visitsAgo.some((visit) => visit < ago && visit > ago - 12);
+    if (!comesBackSoon && chance(externalId, 'overlooked') < 0.15) continue;
+    // Most lost sheep who come back do so after a call.
+    const odds = comesBackSoon && !freeze ? 0.6 : ago < 14 ? 0.14 : 0.35;
+    if (chance(externalId, day, 'called') > odds) continue;
     const [outcome, note] = comesBackSoon
       ? (['rebooked', 'Booked Saturday at 9:00.'] as const)
       : oneOf(CALLS, externalId, day);
