@@ -33,3 +33,6 @@ export async function seed(work: Writing, daysLived = HISTORY_DAYS): Promise<Sam
   for (const seedFeature of featureSeeds) await seedFeature(work, company);
   return company;
 }
+
+/** Enough to fill every chart, in half the time. */
+export const seedHalfYear = (work: Writing): Promise<SampleCompany> => seed(work, HISTORY_DAYS / 2);

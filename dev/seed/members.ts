@@ -1,4 +1,5 @@
 import { shiftDay } from '@bellwether/contract/days';
+import { LAPSE_DAYS } from '@bellwether/contract/members/rules';
 import { ContactMethod, type ContactOutcome } from '@bellwether/contract/members/schemas';
 import { instantAt } from '@bellwether/server/core/calendar';
 import type { Writing } from '@bellwether/server/core/runtime';
@@ -9,9 +10,16 @@ import { randomUUID } from 'node:crypto';
 import { actingAs } from './acting-as';
 import { between, chance, oneOf } from './chance';
 import type { SampleCompany, SampleStudio } from './sample-company';
-import { HISTORY_DAYS, sampleMembers, sampleSales, stateOf, type SampleMember } from './sample-members';
+import {
+  HISTORY_DAYS,
+  sampleMembers,
+  sampleSales,
+  stateOf,
+  type MemberState,
+  type SampleMember,
+} from './sample-members';
 
-type Roster = (SampleMember & { id: string })[];
+type Roster = (SampleMember & { id: string; stored?: MemberState })[];
 
 const CALLS: [ContactOutcome, string][] = [
   ['no_answer', ''],
@@ -34,9 +42,16 @@ async function replaySync(
   roster: Roster,
   ago: number,
 ): Promise<void> {
-  const rows = roster
-    .filter((member) => member.joinedAgo >= ago)
-    .map((member) => ({ ...member, visitsAgo: undefined, ...stateOf(member, today, ago) }));
+  const seenSince = shiftDay(today, -ago - LAPSE_DAYS);
+  const rows = roster.flatMap((member) => {
+    if (member.joinedAgo < ago) return [];
+    const { stored, visitsAgo: _visits, ...facts } = member;
+    const state = stateOf(member, today, ago);
+    // A regular's visits change nothing until the last sync, and storing each would take most of the time.
+    if (ago > 0 && stored?.standing === state.standing && (stored.lastVisit ?? '') >= seenSince) return [];
+    member.stored = state;
+    return { ...facts, ...state };
+  });
   await sql`
     insert into members (id, external_id, name, email, phone, plan, dues, standing, frozen_until, last_visit,
       joined_on, location_id, updated_at)

@@ -1,6 +1,6 @@
 import { deleteAccount } from '@bellwether/contract/profile/routes';
 import { sql } from 'kysely';
-import { seed } from '../../dev/seed';
+import { seedHalfYear } from '../../dev/seed';
 import { addPerson } from '../../dev/seed/add-records';
 import { LOGINS, PASSWORD } from '../../dev/seed/logins';
 import type { TestServer } from '../../server/test/support/test-server';
@@ -22,7 +22,7 @@ const NAMES = {
 
 /** What a server holds when it is toured. */
 export const COMPANIES = {
-  sample: (server: TestServer) => server.write(seed),
+  sample: (server: TestServer) => server.write(seedHalfYear),
 
   /** A location and its people, before they have done anything. */
   async empty(server: TestServer) {
@@ -35,7 +35,7 @@ export const COMPANIES = {
 
   /** The sample chain in Spanish, with 40 more locations, names of 60 characters and a deleted account. */
   async crowded(server: TestServer) {
-    await server.write(seed);
+    await server.write(seedHalfYear);
     for (let count = 1; count <= 40; count++) await server.addLocation({ name: `Studio ${count}` });
     const leaver = await server.signInAs(LOGINS.colleague.email);
     await leaver.call(deleteAccount, { password: PASSWORD });

@@ -3,6 +3,7 @@ import { inspect } from 'node:util';
 import { describe, expect } from 'vitest';
 import { features } from '../src/features';
 import { eventCases, nameOf, routeCases } from './support/all-cases';
+import { createClient } from './support/client';
 import { test } from './support/fixtures';
 import { findAdmitted } from './support/route-case';
 import { spoilInput } from './support/spoil-input';
@@ -28,15 +29,17 @@ describe('a route refuses malformed input with a 4xx, and never fails on awkward
     test(nameOf(route), async ({ company }) => {
       const routeCase = routeCases.find((each) => each.route === route);
       const good = (await routeCase?.input(company)) ?? {};
-      const client = routeCase
-        ? company[routeCase.by ?? (await findAdmitted(company, route))[0]]
-        : company.server.anonymous;
+      const token =
+        routeCase && (await company[routeCase.by ?? (await findAdmitted(company, route))[0]].token());
+      const client = createClient(company.server.url, token ? () => token : undefined);
+      const mishandled = [];
       for (const input of spoilInput(schemasOf(route), good, INPUTS_EACH)) {
         const response = await client.request(route, input);
         await response.arrayBuffer();
-        const classes = isWellFormed(route, input) ? [2, 4] : [4];
-        expect(Math.floor(response.status / 100), describeInput(input)).toBeOneOf(classes);
+        const isFine = response.ok ? isWellFormed(route, input) : Math.floor(response.status / 100) === 4;
+        if (!isFine) mishandled.push(`${response.status} for ${describeInput(input)}`);
       }
+      expect(mishandled).toEqual([]);
     });
   }
 });

@@ -1,4 +1,4 @@
-import { seed } from '../../dev/seed';
+import { seedHalfYear } from '../../dev/seed';
 import prepareTemplate from '../../server/test/support/template-database';
 import { startTestServer } from '../../server/test/support/test-server';
 
@@ -6,7 +6,7 @@ import { startTestServer } from '../../server/test/support/test-server';
 const isReleased = new Promise((resolve) => process.once('disconnect', resolve));
 const dropDatabases = await prepareTemplate();
 const server = await startTestServer();
-await server.write(seed);
+await server.write(seedHalfYear);
 if (process.connected) process.send!({ url: server.url, now: server.clock.now().getTime() });
 
 await isReleased;

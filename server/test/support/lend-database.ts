@@ -10,12 +10,12 @@ const PREPARE = `
     select string_agg(format('alter table %I set (autovacuum_enabled = off)', tablename), ';')
     from pg_tables where schemaname = 'public'
   ); end $$;
+  do $$ begin execute format('alter database %I set synchronous_commit = off', current_database()); end $$;
   create schema preset;
   ${PRESET.map((name) => `create table preset.${name} as table ${name}`).join(';')}`;
 
 // One statement deletes from every table, so that foreign keys ask for no order.
 const EMPTY = `
-  set local synchronous_commit = off;
   alter table audit_log disable trigger user;
   do $$ begin execute (
     select 'with ' || string_agg(format('%I as (delete from %I.%I)', 'no_' || tablename, schemaname, tablename), ',') || ' select'
