@@ -2,9 +2,10 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/find-chromium';
 
 const UNWANTED_FEATURES = [
-  // Every window would load these pages of the address bar, which take as long as the app does.
+  // Every window would start these processes, which take as long as the app does.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
   // This list replaces Playwright's own, which keeps Chromium steady and off the network.
   'AimEnabled',
   'AvoidUnnecessaryBeforeUnloadCheckSync',

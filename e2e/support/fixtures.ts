@@ -1,5 +1,11 @@
 import { signIn } from '@bellwether/contract/auth/routes';
-import { test as base, expect, type BrowserContext, type BrowserContextOptions } from '@playwright/test';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
 import { PASSWORD } from '../../dev/seed/logins';
 import { startCompany, type Company } from '../../server/test/support/company';
 import { startTestServer, type TestServer } from '../../server/test/support/test-server';
@@ -22,6 +28,15 @@ interface Fixtures {
   open: Open;
 }
 
+/** Signs in the pages that load from now on. A context's `storageState` would open a window of its own for that. */
+async function handSession(page: Page, server: Pick<TestServer, 'anonymous'>, { email }: { email: string }) {
+  const { user, ...tokens } = await server.anonymous.call(signIn, { email, password: PASSWORD });
+  return page.addInitScript(
+    (session) => localStorage.setItem('session', JSON.stringify({ version: 1, state: { session } })),
+    { userId: user.id, ...tokens },
+  );
+}
+
 export const test = base.extend<Fixtures>({
   async company({ browserName: _browser }, provide) {
     const company = await startCompany();
@@ -42,29 +57,16 @@ export const test = base.extend<Fixtures>({
     const errors: string[] = [];
 
     await provide(async (server, person, path = '/', options) => {
-      const localStorage = [];
-      if (person) {
-        const { user, ...tokens } = await server.anonymous.call(signIn, {
-          email: person.email,
-          password: PASSWORD,
-        });
-        localStorage.push({
-          name: 'session',
-          value: JSON.stringify({ version: 1, state: { session: { userId: user.id, ...tokens } } }),
-        });
-      }
-      const device = await browser.newContext({
-        baseURL: server.url,
-        storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
-        ...options,
-      });
+      const device = await browser.newContext({ baseURL: server.url, ...options });
       devices.push(device);
       device.on('weberror', (failure) => errors.push(String(failure.error().stack)));
       device.on('console', (message) => {
         if (message.type() === 'error' && !NETWORK_NOISE.test(message.text())) errors.push(message.text());
       });
       const app = driveApp(await device.newPage());
+      const signingIn = person && (await handSession(app.page, server, person));
       await app.goTo(path);
+      await signingIn?.dispose();
       return app;
     });
 
