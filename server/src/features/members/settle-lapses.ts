@@ -22,7 +22,7 @@ export async function settleLapses({ db }: Writing, locationId: string, today: s
     )
     update lapses set ended_on = least(first_visit, ${today}), ending = case
       when first_visit >= lapsed_on then 'came_back'
-      when first_visit is not null or synced_status = 'active' then 'mistaken'
+      when first_visit is not null or synced_status in ('active', 'lapsed') then 'mistaken'
       else synced_status::text::lapse_ending
     end
     from ended
