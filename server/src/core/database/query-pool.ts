@@ -6,10 +6,16 @@ import { createStatementNamer } from './prepared-statements';
 const SEND_AHEAD = '/* send ahead */';
 
 /**
- * Starts a statement in a transaction whose result nobody reads. The next one follows it without
+ * Put it anywhere in a transaction's statement whose result nobody reads. The next one follows it without
  * waiting, and fails if it failed.
  */
 export const sendAhead = sql.raw(SEND_AHEAD);
+
+/** Statements that follow at once leave in the same packet, since sending one costs more than building it. */
+function holdPacket({ connection: { stream } }: pg.PoolClient): void {
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
 
 /** What Kysely sends its statements through. The pool must allow pipelining. */
 export function queryPoolOver(pool: pg.Pool): PostgresPool {
@@ -21,8 +27,10 @@ export function queryPoolOver(pool: pg.Pool): PostgresPool {
       const unawaited: Promise<unknown>[] = [];
 
       async function query(text: string, values: unknown[]): Promise<unknown> {
+        const isSentAhead = text === 'begin' || text.includes(SEND_AHEAD);
+        if (isSentAhead) holdPacket(client);
         const answer = client.query({ name: nameOf(text, values), text, values, rowMode: 'array' });
-        if (text === 'begin' || text.startsWith(SEND_AHEAD)) {
+        if (isSentAhead) {
           unawaited.push(answer);
           answer.catch(() => {});
           return { rows: [] };

@@ -4,6 +4,7 @@ import type { MemberStatus } from '@bellwether/contract/members/schemas';
 import { sql, type Selectable } from 'kysely';
 import { localDay } from '../../core/calendar';
 import type { DB } from '../../core/database/generated-types';
+import { sendAhead } from '../../core/database/query-pool';
 import type { Writing } from '../../core/runtime';
 import { forgetShortfalls } from '../goals';
 import type { LockedMember } from './access';
@@ -36,6 +37,7 @@ async function applyFollowUp({ db }: Writing, member: LockedMember): Promise<voi
       lastContactBy: latest?.userId ?? null,
     })
     .where('id', '=', member.id)
+    .modifyEnd(sendAhead)
     .execute();
 }
 
