@@ -2,7 +2,10 @@ import type { FieldChange } from '@bellwether/contract/audit/schemas';
 import type { AuditAction, EntityType } from '@bellwether/contract/wording';
 import { sql, type RawBuilder } from 'kysely';
 import { isDeepStrictEqual } from 'node:util';
+import { compileOnce, type Blanks } from './database/compile-once';
+import type { Operand } from './database/expressions';
 import type { Db } from './database/open-database';
+import { sendAhead } from './database/query-pool';
 import type { Audience } from './realtime/rooms';
 
 type Snapshot = { id: string | number; locationId?: string | null; [field: string]: unknown };
@@ -89,14 +92,20 @@ export function audienceOf({ locationId }: AuditEntry): Audience {
   return locationId ? { locationId } : 'company';
 }
 
-export function insertionOf(entries: AuditEntry[], at: Date): RawBuilder<unknown> {
+/** The entries are JSON. */
+export function insertionOf(entries: Operand<string>, at: Operand<Date>): RawBuilder<unknown> {
   return sql`
     insert into audit_log (at, location_id, user_id, action, entity_type, entity_id, subject, diff)
-    select ${at}, entry.* from json_to_recordset(${JSON.stringify(entries)})
+    select ${at}, entry.* from json_to_recordset(${entries})
       as entry("locationId" uuid, "userId" uuid, action text, "entityType" text, "entityId" text, subject text, diff jsonb)
   `;
 }
 
-export async function writeAuditEntries(db: Db, at: Date, entries: AuditEntry[]): Promise<void> {
-  await insertionOf(entries, at).execute(db);
+const insertEntries = compileOnce(
+  (_db, { entries, at }: Blanks<{ entries: string; at: Date }>) =>
+    sql`${sendAhead} ${insertionOf(entries, at)}`,
+);
+
+export async function writeAuditEntries(transaction: Db, at: Date, entries: AuditEntry[]): Promise<void> {
+  await insertEntries(transaction, { entries: JSON.stringify(entries), at });
 }

@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import { audienceOf, insertionOf, toAuditEntry, type AuditEntry } from './audit';
+import { audienceOf, insertionOf, toAuditEntry, writeAuditEntries, type AuditEntry } from './audit';
 import { sendAhead } from './database/query-pool';
 import type { Actor, JobOptions, Scope, Writing } from './runtime';
 
@@ -9,9 +9,9 @@ interface QueuedJob extends JobOptions {
 }
 
 /** One round trip for both. */
-function withJobs(audit: RawBuilder<unknown>, jobs: QueuedJob[]): RawBuilder<unknown> {
+function auditedWithJobs(entries: AuditEntry[], at: Date, jobs: QueuedJob[]): RawBuilder<unknown> {
   return sql`
-    with audited as (${audit})
+    ${sendAhead} with audited as (${insertionOf(JSON.stringify(entries), at)})
     select graphile_worker.add_job(name, payload, job_key => key, max_attempts => "maxAttempts", priority => priority) is null
     from json_to_recordset(${JSON.stringify(jobs)}) as job(name text, payload json, key text, "maxAttempts" integer, priority integer)
   `;
@@ -40,9 +40,8 @@ export async function transact<Given extends Scope & { actor?: Actor }, Result>(
 
   const result = await scope.db.transaction().execute(async (db) => {
     const written = await write({ ...scope, ...writing, db });
-    const audit = insertionOf(entries, scope.now);
-    if (entries.length + jobs.length > 0)
-      await sql`${sendAhead} ${jobs.length > 0 ? withJobs(audit, jobs) : audit}`.execute(db);
+    if (jobs.length > 0) await auditedWithJobs(entries, scope.now, jobs).execute(db);
+    else if (entries.length > 0) await writeAuditEntries(db, scope.now, entries);
     return written;
   });
 

@@ -1,5 +1,6 @@
 import type { Permission, Rights } from '@bellwether/contract/permissions';
 import { sql, type RawBuilder } from 'kysely';
+import { compileOnce, type Blanks } from '../database/compile-once';
 import type { Db } from '../database/open-database';
 
 type SessionHolder = Rights & { id: string; name: string; sessionId: string };
@@ -16,15 +17,19 @@ function rightsOf(userId: unknown): RawBuilder<Rights> {
     from grants where user_id = ${userId}`;
 }
 
-/** Whoever holds this session, with their rights as of now; nobody if it has ended. */
-export async function findSessionHolder(db: Db, sessionId: string): Promise<SessionHolder | undefined> {
-  const { rows } = await sql<SessionHolder>`
+const selectSessionHolder = compileOnce(
+  (_db, { sessionId }: Blanks<{ sessionId: string }>) => sql<SessionHolder>`
     select users.id, users.name, sessions.id as session_id, rights.*
     from sessions
     join users on users.id = sessions.user_id and users.deactivated_at is null
     cross join lateral (${rightsOf(sql.ref('users.id'))}) rights
-    where sessions.id = ${sessionId}`.execute(db);
-  return rows[0];
+    where sessions.id = ${sessionId}`,
+);
+
+/** Whoever holds this session, with their rights as of now; nobody if it has ended. */
+export async function findSessionHolder(db: Db, sessionId: string): Promise<SessionHolder | undefined> {
+  const [holder] = await selectSessionHolder(db, { sessionId });
+  return holder;
 }
 
 /** Someone else's rights, such as an assignee's. */

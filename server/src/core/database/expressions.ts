@@ -2,6 +2,8 @@ import type { Person } from '@bellwether/contract/people/schemas';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Db } from './open-database';
 
+export type Operand<Value> = Value | Expression<Value>;
+
 /** For `where(column, '=', anyOf(ids))`: one parameter however long the list, and an empty one is fine. */
 export function anyOf<Value>(values: readonly Value[]): RawBuilder<Value> {
   return sql<Value>`any(${values})`;

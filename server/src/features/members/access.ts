@@ -1,5 +1,6 @@
 import type { Member, MemberStatus } from '@bellwether/contract/members/schemas';
 import type { Permission } from '@bellwether/contract/permissions';
+import { compileOnce, type Blanks } from '../../core/database/compile-once';
 import { notFound } from '../../core/refusal';
 import type { AttachmentUse, Reading, Scope, Work } from '../../core/runtime';
 import { requireAccess } from '../../core/scope';
@@ -24,8 +25,8 @@ export async function loadMemberFor(reading: Reading, id: string): Promise<Membe
   return member;
 }
 
-export async function lockMemberFor(work: Work, id: string): Promise<LockedMember> {
-  const member = await work.db
+const lockMember = compileOnce((db, { id }: Blanks<{ id: string }>) =>
+  db
     .selectFrom('members')
     .innerJoin('locations', 'locations.id', 'members.locationId')
     .select([
@@ -41,8 +42,12 @@ export async function lockMemberFor(work: Work, id: string): Promise<LockedMembe
       'membersAsOf',
     ])
     .where('members.id', '=', id)
-    .forNoKeyUpdate('members')
-    .executeTakeFirstOrThrow(notFound);
+    .forNoKeyUpdate('members'),
+);
+
+export async function lockMemberFor(work: Work, id: string): Promise<LockedMember> {
+  const [member] = await lockMember(work.db, { id });
+  if (!member) throw notFound();
   work.authorize(member.locationId);
   return member;
 }

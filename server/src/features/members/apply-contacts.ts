@@ -1,8 +1,9 @@
 import { daysBetween, monthOf } from '@bellwether/contract/days';
 import { nextFollowUp, RECOVERY_DAYS, UNANSWERED_BEFORE_REST } from '@bellwether/contract/members/rules';
 import type { MemberStatus } from '@bellwether/contract/members/schemas';
-import { sql, type Selectable } from 'kysely';
+import { sql, type Selectable, type Updateable } from 'kysely';
 import { localDay } from '../../core/calendar';
+import { compileOnce, type Blanks } from '../../core/database/compile-once';
 import type { DB } from '../../core/database/generated-types';
 import { sendAhead } from '../../core/database/query-pool';
 import type { Writing } from '../../core/runtime';
@@ -17,28 +18,32 @@ type StoredLog = Pick<
 
 const RECOVERABLE: MemberStatus[] = ['lapsed', 'frozen'];
 
-async function applyFollowUp({ db }: Writing, member: LockedMember): Promise<void> {
-  const recent = await db
+const selectRecentContacts = compileOnce((db, { memberId }: Blanks<{ memberId: string }>) =>
+  db
     .selectFrom('contactLogs')
     .select(['outcome', 'contactedOn', 'followUpOn', 'userId', 'absence'])
-    .where('memberId', '=', member.id)
+    .where('memberId', '=', memberId)
     .where('voidedAt', 'is', null)
     .orderBy('createdAt', 'desc')
     .orderBy('arrival', 'desc')
-    .limit(UNANSWERED_BEFORE_REST)
-    .execute();
+    .limit(sql.lit(UNANSWERED_BEFORE_REST)),
+);
+
+const setOnMember = compileOnce(
+  (db, { id, ...changes }: Blanks<Updateable<DB['members']> & { id: string }>) =>
+    db.updateTable('members').set(changes).where('id', '=', id).modifyEnd(sendAhead),
+);
+
+async function applyFollowUp({ db }: Writing, member: LockedMember): Promise<void> {
+  const recent = await selectRecentContacts(db, { memberId: member.id });
   const [latest] = recent;
-  await db
-    .updateTable('members')
-    .set({
-      followUpOn: nextFollowUp(recent.filter((contact) => contact.absence === member.absence)),
-      lastOutcome: latest?.outcome ?? null,
-      lastContactOn: latest?.contactedOn ?? null,
-      lastContactBy: latest?.userId ?? null,
-    })
-    .where('id', '=', member.id)
-    .modifyEnd(sendAhead)
-    .execute();
+  await setOnMember(db, {
+    id: member.id,
+    followUpOn: nextFollowUp(recent.filter((contact) => contact.absence === member.absence)),
+    lastOutcome: latest?.outcome ?? null,
+    lastContactOn: latest?.contactedOn ?? null,
+    lastContactBy: latest?.userId ?? null,
+  });
 }
 
 /** The first rebooking of an absence is its one recovery, and the last keeps the member recovered. */
@@ -64,11 +69,7 @@ async function applyRebookings(work: Writing, member: LockedMember, absence: num
   const latest = rebookings.at(-1)?.contactedOn;
   const stillHolds =
     latest !== undefined && daysBetween(latest, member.membersAsOf ?? latest) <= RECOVERY_DAYS;
-  await db
-    .updateTable('members')
-    .set({ rebookedOn: stillHolds ? latest : null })
-    .where('id', '=', member.id)
-    .execute();
+  await setOnMember(db, { id: member.id, rebookedOn: stillHolds ? latest : null });
   if (stillHolds !== (member.rebookedOn !== null)) await recountMembers(work, member.locationId);
 }
 

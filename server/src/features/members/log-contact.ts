@@ -1,5 +1,8 @@
 import type { ContactLog, MemberStatus, NewContactLog } from '@bellwether/contract/members/schemas';
+import type { Insertable } from 'kysely';
 import { DAY_MS, localDay } from '../../core/calendar';
+import { compileOnce, type Blanks } from '../../core/database/compile-once';
+import type { DB } from '../../core/database/generated-types';
 import type { Work } from '../../core/runtime';
 import { lockMemberFor, type LockedMember } from './access';
 import { applyContacts } from './apply-contacts';
@@ -29,26 +32,29 @@ async function standingOn(
   return earlier ?? current;
 }
 
+const insertUnlessResent = compileOnce((db, log: Blanks<Insertable<DB['contactLogs']>>) =>
+  db
+    .insertInto('contactLogs')
+    .values(log)
+    .onConflict((resent) => resent.columns(['userId', 'clientId']).doNothing())
+    .returningAll(),
+);
+
 export async function logContact(work: Work, contact: NewContactLog): Promise<ContactLog> {
   const { db, actor } = work;
   const member = await lockMemberFor(work, contact.memberId);
   const createdAt = heldToPastWeek(contact.createdAt, work.now);
   const contactedOn = localDay(createdAt, member.timezone);
 
-  const after = await db
-    .insertInto('contactLogs')
-    .values({
-      ...contact,
-      ...(await standingOn(work, member, contactedOn)),
-      locationId: member.locationId,
-      userId: actor.id,
-      followUpOn: contact.outcome === 'interested' ? contact.followUpOn : null,
-      createdAt,
-      contactedOn,
-    })
-    .onConflict((resent) => resent.columns(['userId', 'clientId']).doNothing())
-    .returningAll()
-    .executeTakeFirst();
+  const [after] = await insertUnlessResent(db, {
+    ...contact,
+    ...(await standingOn(work, member, contactedOn)),
+    locationId: member.locationId,
+    userId: actor.id,
+    followUpOn: contact.outcome === 'interested' ? contact.followUpOn : null,
+    createdAt,
+    contactedOn,
+  });
   if (!after)
     return selectContactLogs(db)
       .where('userId', '=', actor.id)

@@ -1,14 +1,15 @@
 import { mayManageBoards, maySeeTask, mayWorkTasks } from '@bellwether/contract/tasks/rules';
 import type { Board, Column } from '@bellwether/contract/tasks/schemas';
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { loadRights } from '../../core/access/rights';
+import type { Operand } from '../../core/database/expressions';
 import { conflict, forbidden, invalid, notFound } from '../../core/refusal';
 import type { Reading, Scope, Work } from '../../core/runtime';
 import { loadBoard } from './board-queries';
-import { selectTasks, withToday, type StoredTask, type TaskQuery, type TaskRow } from './queries';
+import { selectTasks, withToday, type StoredTask, type TaskRow } from './queries';
 import { loadRoutine, type StoredRoutine } from './routines/queries';
 
-type BoardId = string | Expression<string>;
+type BoardId = Operand<string>;
 type Destination = Pick<Column, 'boardId' | 'state'> & Pick<Board, 'locationId' | 'isArchived'>;
 
 export function boardOf(table: 'tasks' | 'boardColumns', id: string): BoardId {
@@ -35,42 +36,36 @@ export async function lockBoardToManage(work: Work, boardId: BoardId): Promise<B
   return board;
 }
 
-async function loadTaskIn<Row extends TaskRow>(
-  reading: Reading,
-  query: TaskQuery<Row>,
-  id: string,
-): Promise<Row & StoredTask> {
-  const task = withToday(
-    reading,
-    (await query.where('id', '=', id).executeTakeFirstOrThrow(notFound)) as Row,
-  );
+function requireVisible<Row extends TaskRow>(reading: Reading, [row]: Row[]): Row & StoredTask {
+  if (!row) throw notFound();
+  const task = withToday(reading, row);
   if (!maySeeTask(reading.actor, task)) throw forbidden();
   return task;
 }
 
-export function loadTaskFor(reading: Reading, id: string): Promise<StoredTask> {
-  return loadTaskIn(reading, selectTasks(reading), id);
+export async function loadTaskFor(reading: Reading, id: string): Promise<StoredTask> {
+  return requireVisible(reading, await selectTasks(reading).where('id', '=', id).execute());
 }
 
-/** Locks a task for a change, with its board and any other that it is bound for. */
-export async function lockTaskIn<Row extends TaskRow>(
+/** Locks a task for a change, after its board and any other that it is bound for. */
+export async function lockTaskWith<Row extends TaskRow>(
   work: Work,
-  query: TaskQuery<Row>,
+  lockRow: () => Promise<Row[]>,
   id: string,
   ...otherBoards: BoardId[]
 ): Promise<Row & StoredTask> {
   const lockedBoards = await lockBoards(work, boardOf('tasks', id), ...otherBoards);
-  const task = await loadTaskIn(work, query.forUpdate(), id);
+  const task = requireVisible(work, await lockRow());
   if (task.boardId && !lockedBoards.includes(task.boardId)) throw conflict('conflict');
   return requireUnarchived(task);
 }
 
 export function lockTaskFor(work: Work, id: string): Promise<StoredTask> {
-  return lockTaskIn(work, selectTasks(work), id);
+  return lockTaskWith(work, () => selectTasks(work).where('id', '=', id).forUpdate().execute(), id);
 }
 
 /** What a card takes on from the column that it goes to. */
-export function destination(columnId: string): RawBuilder<Destination | null> {
+export function destination(columnId: Operand<string>): RawBuilder<Destination | null> {
   return sql<Destination | null>`(
     select json_build_object('boardId', board_id, 'state', state, 'locationId', location_id, 'isArchived', is_archived)
     from board_columns join boards on boards.id = board_id where board_columns.id = ${columnId})`;

@@ -1,24 +1,32 @@
 import type { Parsed } from '@bellwether/contract/route';
 import type * as routes from '@bellwether/contract/tasks/routes';
 import type { Task } from '@bellwether/contract/tasks/schemas';
+import { compileOnce, type Blanks } from '../../core/database/compile-once';
 import { invalid } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
-import { boardOf, destination, lockTaskIn, requireOpenTo } from './access';
+import { boardOf, destination, lockTaskWith, requireOpenTo } from './access';
 import { requireRoomOn } from './create-task';
 import { selectTasks } from './queries';
 import { gapAt, rankAt, rankIn } from './ranks';
 import { inState, writeTask } from './write-task';
 
-export async function moveTask(
-  work: Work,
-  { id, columnId, position }: Parsed<typeof routes.moveTask>,
-): Promise<Task> {
-  // One statement reads all that a move needs, since the board's other writes wait meanwhile.
-  const query = selectTasks(work).select([
-    destination(columnId).as('column'),
-    gapAt(columnId, position, id).as('gap'),
-  ]);
-  const { column, gap, ...before } = await lockTaskIn(work, query, id, boardOf('boardColumns', columnId));
+type Move = Parsed<typeof routes.moveTask>;
+
+/** One statement reads all that a move needs, since the board's other writes wait meanwhile. */
+const lockForMove = compileOnce((db, { id, columnId, position }: Blanks<Move>) =>
+  selectTasks({ db })
+    .select([destination(columnId).as('column'), gapAt(columnId, position, id).as('gap')])
+    .where('id', '=', id)
+    .forUpdate(),
+);
+
+export async function moveTask(work: Work, { id, columnId, position }: Move): Promise<Task> {
+  const { column, gap, ...before } = await lockTaskWith(
+    work,
+    () => lockForMove(work.db, { id, columnId, position }),
+    id,
+    boardOf('boardColumns', columnId),
+  );
   const { boardId, locationId, state } = requireOpenTo(work, column);
   // It would show the task, its files and its comments to people who couldn't see them.
   if (locationId !== before.locationId) throw invalid('column_elsewhere', 'columnId');

@@ -12,7 +12,7 @@ import type { Reading, Scope } from '../../core/runtime';
 
 export type StoredTask = Task & { timezone: string };
 export type TaskRow = Omit<StoredTask, 'today'>;
-export type TaskQuery<Row = TaskRow> = SelectQueryBuilder<DB, 'tasks', Row>;
+type TaskQuery = SelectQueryBuilder<DB, 'tasks', TaskRow>;
 
 /** A location's zone. What has no location keeps the time of most of the company. */
 export function timeZoneAt(locationId: Expression<unknown> | string | null): RawBuilder<string> {
@@ -63,7 +63,7 @@ export const TASK_FIELDS = [
   timeZoneAt(sql.ref('tasks.locationId')).as('timezone'),
 ] as const;
 
-export function selectTasks({ db }: Scope): TaskQuery {
+export function selectTasks({ db }: Pick<Scope, 'db'>): TaskQuery {
   return db.selectFrom('tasks').select(TASK_FIELDS);
 }
 

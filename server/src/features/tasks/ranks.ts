@@ -1,6 +1,7 @@
 import { MAX_CARDS } from '@bellwether/contract/tasks/schemas';
 import { generateKeyBetween, generateNKeysBetween } from 'fractional-indexing';
 import { sql, type RawBuilder } from 'kysely';
+import type { Operand } from '../../core/database/expressions';
 import type { Db } from '../../core/database/open-database';
 
 // Callers hold the board's lock.
@@ -31,8 +32,12 @@ export async function rankAfresh(db: Db, columnId: string, cardIds: string[]): P
 }
 
 /** The ranks on either side of a position among a column's cards, leaving out the one that is moving. */
-export function gapAt(columnId: string, position: number, cardId: string | null): RawBuilder<Gap> {
-  const cardsAbove = sql`${Math.min(position, MAX_CARDS)}::integer`;
+export function gapAt(
+  columnId: Operand<string>,
+  position: Operand<number>,
+  cardId: Operand<string> | null,
+): RawBuilder<Gap> {
+  const cardsAbove = sql`least(${position}::bigint, ${MAX_CARDS})::integer`;
   return sql<Gap>`(
     select array[ranks[least(${cardsAbove}, cardinality(ranks))], ranks[${cardsAbove} + 1]]
     from (select array_agg(rank order by rank) as ranks from tasks

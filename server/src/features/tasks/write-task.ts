@@ -3,8 +3,10 @@ import type { ChecklistItem, Task, TaskState } from '@bellwether/contract/tasks/
 import type { AuditAction } from '@bellwether/contract/wording';
 import type { Insertable, Updateable } from 'kysely';
 import { randomUUID } from 'node:crypto';
+import { compileOnce, type Blanks } from '../../core/database/compile-once';
 import type { DB } from '../../core/database/generated-types';
 import type { Audience } from '../../core/realtime/rooms';
+import { notFound } from '../../core/refusal';
 import type { Writing } from '../../core/runtime';
 import { TASK_FIELDS, withToday, type StoredTask } from './queries';
 
@@ -73,18 +75,18 @@ export function recordChange(work: Writing, action: TaskAction, before: Task, af
   });
 }
 
+const updateTaskRow = compileOnce((db, { id, ...changes }: Blanks<TaskColumns & { id: string }>) =>
+  db.updateTable('tasks').set(changes).where('id', '=', id).returning(TASK_FIELDS),
+);
+
 export async function writeTask(
   work: Writing,
   action: TaskAction,
   before: Task,
   changes: TaskColumns,
 ): Promise<StoredTask> {
-  const row = await work.db
-    .updateTable('tasks')
-    .set(changes)
-    .where('id', '=', before.id)
-    .returning(TASK_FIELDS)
-    .executeTakeFirstOrThrow();
+  const [row] = await updateTaskRow(work.db, { ...changes, id: before.id });
+  if (!row) throw notFound();
   const after = withToday(work, row);
   recordChange(work, action, before, after);
   return after;
