@@ -133,6 +133,25 @@ test('a later export can show that someone was back sooner, or never away', asyn
   expect(await report()).toMatchObject({ lapsed: 1, cameBack: 1, cameBackAfterContact: 0 });
 });
 
+test('a lapse that no visit accounts for counts nowhere, once the member has lapsed anew elsewhere', async ({
+  company,
+}) => {
+  const { server, harbor, northside } = company;
+  const { lapse, report } = atHarbor(company);
+  const { id } = await lapse();
+  for (const standing of ['frozen', 'active'] as const) {
+    await server.db
+      .updateTable('members')
+      .set({ locationId: northside.id, standing })
+      .where('id', '=', id)
+      .execute();
+    await settle(server, northside);
+  }
+  expect(await report()).toMatchObject({ lapsed: 1 });
+  await settle(server, harbor);
+  expect(await report()).toMatchObject({ lapsed: 0 });
+});
+
 test("across locations it holds only the caller's, never adds two currencies, and exports no formula", async ({
   company,
 }) => {

@@ -62,6 +62,40 @@ test('people moving cards to one place at once each get a place of their own', a
   expect((await layout())[0]).toEqual(['a', ...entries.map(({ subject }) => subject), 'b']);
 });
 
+test.for([
+  { other: 'free', outcome: { boardName: 'Other', state: 'done' } },
+  { other: 'busy', outcome: { code: 'conflict' } },
+])(
+  'a change that waited while its card left for a $other board ends as $outcome',
+  async ({ other, outcome }, { company }) => {
+    const { server, harbor, manager, desk } = company;
+    const first = await addBoard(company, 'a');
+    const second = await manager.call(routes.createBoard, {
+      locationId: harbor.id,
+      name: 'Other',
+      columns: [{ name: 'Ideas' }],
+    });
+    const [leaving, working] = [
+      await server.db.startTransaction().execute(),
+      await server.db.startTransaction().execute(),
+    ];
+    await leaving.selectFrom('boards').select('id').where('id', '=', first.id).forNoKeyUpdate().execute();
+    await leaving.updateTable('tasks').set({ boardId: second.id, columnId: second.columns[0].id }).execute();
+    if (other === 'busy')
+      await working.selectFrom('boards').select('id').where('id', '=', second.id).forNoKeyUpdate().execute();
+
+    const change = desk.call(updateTask, { id: first.cards.a.id, state: 'done' }).catch((error) => error);
+    const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    await expect
+      .poll(async () => (await waiting.execute(server.db)).rows, { timeout: 10_000 })
+      .toHaveLength(1);
+    await leaving.commit().execute();
+    const result = await change;
+    await working.commit().execute();
+    expect(result).toMatchObject(outcome);
+  },
+);
+
 test('a move from an outdated board writes only that card', async ({ company }) => {
   const { server, desk, colleague } = company;
   const { cards, todo, doing, layout } = await addBoard(company, 'abcd');

@@ -1,8 +1,12 @@
 import { mayManageBoards, maySeeTask, mayWorkTasks } from '@bellwether/contract/tasks/rules';
 import type { Board, Column } from '@bellwether/contract/tasks/schemas';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { loadRights } from '../../core/access/rights';
+import { compileOnce, type Blanks } from '../../core/database/compile-once';
 import type { Operand } from '../../core/database/expressions';
+import type { DB } from '../../core/database/generated-types';
+import type { Db } from '../../core/database/open-database';
+import { sendAhead } from '../../core/database/query-pool';
 import { conflict, forbidden, invalid, notFound } from '../../core/refusal';
 import type { Reading, Scope, Work } from '../../core/runtime';
 import { loadBoard } from './board-queries';
@@ -10,16 +14,20 @@ import { selectTasks, withToday, type StoredTask, type TaskRow } from './queries
 import { loadRoutine, type StoredRoutine } from './routines/queries';
 
 type BoardId = Operand<string>;
+type Reach = { id: string; columnId?: string };
+type LockedRow = TaskRow & { holdsItsBoard: boolean };
 type Destination = Pick<Column, 'boardId' | 'state'> & Pick<Board, 'locationId' | 'isArchived'>;
 
-export function boardOf(table: 'tasks' | 'boardColumns', id: string): BoardId {
+export function boardOf(table: 'tasks' | 'boardColumns', id: Operand<string>): BoardId {
   return sql<string>`(select board_id from ${sql.table(table)} where id = ${id})`;
 }
 
 /** Writes to one board take turns, which keeps its order and states exact. Each locks it before any card. */
+const selectLockedBoards = (ids: BoardId[]): RawBuilder<{ id: string }> =>
+  sql`select id from boards where id in (${sql.join(ids)}) order by id for no key update`;
+
 export async function lockBoards({ db }: Work, ...ids: BoardId[]): Promise<string[]> {
-  const { rows } = await sql<{ id: string }>`
-    select id from boards where id in (${sql.join(ids)}) order by id for no key update`.execute(db);
+  const { rows } = await selectLockedBoards(ids).execute(db);
   return rows.map(({ id }) => id);
 }
 
@@ -47,21 +55,33 @@ export async function loadTaskFor(reading: Reading, id: string): Promise<StoredT
   return requireVisible(reading, await selectTasks(reading).where('id', '=', id).execute());
 }
 
-/** Locks a task for a change, after its board and any other that it is bound for. */
-export async function lockTaskWith<Row extends TaskRow>(
+const lockBoardsAhead = compileOnce((_db, { id, columnId }: Blanks<Reach>) => {
+  const boards = [boardOf('tasks', id), ...(columnId ? [boardOf('boardColumns', columnId)] : [])];
+  return sql`${sendAhead} ${selectLockedBoards(boards)}`;
+});
+
+/** The card may have left for another board while its own was waited for. Waiting for that one could deadlock. */
+const holdsItsBoard = sql<boolean>`
+  board_id is null or exists (select from boards where id = tasks.board_id for no key update skip locked)`;
+
+export function selectLockedTask(db: Db, id: Operand<string>): SelectQueryBuilder<DB, 'tasks', LockedRow> {
+  return selectTasks({ db }).select(holdsItsBoard.as('holdsItsBoard')).where('id', '=', id).forUpdate();
+}
+
+/** Locks a task for a change, after its board and that of any column that it is bound for. */
+export async function lockTaskWith<Row extends LockedRow>(
   work: Work,
+  { id, columnId }: Reach,
   lockRow: () => Promise<Row[]>,
-  id: string,
-  ...otherBoards: BoardId[]
 ): Promise<Row & StoredTask> {
-  const lockedBoards = await lockBoards(work, boardOf('tasks', id), ...otherBoards);
+  await lockBoardsAhead(work.db, { id, columnId });
   const task = requireVisible(work, await lockRow());
-  if (task.boardId && !lockedBoards.includes(task.boardId)) throw conflict('conflict');
+  if (!task.holdsItsBoard) throw conflict('conflict');
   return requireUnarchived(task);
 }
 
 export function lockTaskFor(work: Work, id: string): Promise<StoredTask> {
-  return lockTaskWith(work, () => selectTasks(work).where('id', '=', id).forUpdate().execute(), id);
+  return lockTaskWith(work, { id }, () => selectLockedTask(work.db, id).execute());
 }
 
 /** What a card takes on from the column that it goes to. */

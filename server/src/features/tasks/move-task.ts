@@ -4,9 +4,8 @@ import type { Task } from '@bellwether/contract/tasks/schemas';
 import { compileOnce, type Blanks } from '../../core/database/compile-once';
 import { invalid } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
-import { boardOf, destination, lockTaskWith, requireOpenTo } from './access';
+import { destination, lockTaskWith, requireOpenTo, selectLockedTask } from './access';
 import { requireRoomOn } from './create-task';
-import { selectTasks } from './queries';
 import { gapAt, rankAt, rankIn } from './ranks';
 import { inState, writeTask } from './write-task';
 
@@ -14,19 +13,15 @@ type Move = Parsed<typeof routes.moveTask>;
 
 /** One statement reads all that a move needs, since the board's other writes wait meanwhile. */
 const lockForMove = compileOnce((db, { id, columnId, position }: Blanks<Move>) =>
-  selectTasks({ db })
-    .select([destination(columnId).as('column'), gapAt(columnId, position, id).as('gap')])
-    .where('id', '=', id)
-    .forUpdate(),
+  selectLockedTask(db, id).select([
+    destination(columnId).as('column'),
+    gapAt(columnId, position, id).as('gap'),
+  ]),
 );
 
-export async function moveTask(work: Work, { id, columnId, position }: Move): Promise<Task> {
-  const { column, gap, ...before } = await lockTaskWith(
-    work,
-    () => lockForMove(work.db, { id, columnId, position }),
-    id,
-    boardOf('boardColumns', columnId),
-  );
+export async function moveTask(work: Work, move: Move): Promise<Task> {
+  const { id, columnId, position } = move;
+  const { column, gap, ...before } = await lockTaskWith(work, move, () => lockForMove(work.db, move));
   const { boardId, locationId, state } = requireOpenTo(work, column);
   // It would show the task, its files and its comments to people who couldn't see them.
   if (locationId !== before.locationId) throw invalid('column_elsewhere', 'columnId');
