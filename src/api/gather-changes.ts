@@ -1,6 +1,8 @@
 import type { DataChange } from '@bellwether/contract/topics';
 
 const PAUSE_MS = 1000;
+// Every device hears of a change at the same moment, and would go on asking the server in step.
+const SPREAD_MS = 400;
 
 interface Gatherer {
   add: (change: DataChange) => void;
@@ -16,7 +18,7 @@ export function gatherChanges(handle: (changes: DataChange[]) => unknown): Gathe
     pause = undefined;
     if (gathered.length === 0) return;
     handle(gathered.splice(0));
-    pause = setTimeout(flush, PAUSE_MS);
+    pause = setTimeout(flush, PAUSE_MS + Math.random() * SPREAD_MS);
   }
 
   return {
