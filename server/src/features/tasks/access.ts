@@ -26,9 +26,10 @@ export function boardOf(table: 'tasks' | 'boardColumns', id: Operand<string>): B
 const selectLockedBoards = (ids: BoardId[]): RawBuilder<{ id: string }> =>
   sql`select id from boards where id in (${sql.join(ids)}) order by id for no key update`;
 
-export async function lockBoards({ db }: Work, ...ids: BoardId[]): Promise<string[]> {
-  const { rows } = await selectLockedBoards(ids).execute(db);
-  return rows.map(({ id }) => id);
+/** Resolves to the board's id, if there is such a board. */
+export async function lockBoard({ db }: Work, id: BoardId): Promise<string | undefined> {
+  const { rows } = await selectLockedBoards([id]).execute(db);
+  return rows[0]?.id;
 }
 
 export function requireUnarchived<Found extends { isArchived: boolean }>(record: Found): Found {
@@ -37,7 +38,7 @@ export function requireUnarchived<Found extends { isArchived: boolean }>(record:
 }
 
 export async function lockBoardToManage(work: Work, boardId: BoardId): Promise<Board> {
-  const [id] = await lockBoards(work, boardId);
+  const id = await lockBoard(work, boardId);
   if (!id) throw notFound();
   const board = await loadBoard(work, id);
   if (!mayManageBoards(work.actor, board.locationId)) throw forbidden();

@@ -1,7 +1,7 @@
 import { MAX_CARDS, type NewTask, type Task } from '@bellwether/contract/tasks/schemas';
 import { conflict, invalid } from '../../core/refusal';
 import type { Work } from '../../core/runtime';
-import { boardOf, destination, lockBoards, requireAssignable, requireOpenTo } from './access';
+import { boardOf, destination, lockBoard, requireAssignable, requireOpenTo } from './access';
 import { loadBoard } from './board-queries';
 import { tellOfTask } from './notices';
 import { timeZoneAt, withToday } from './queries';
@@ -18,7 +18,7 @@ export async function requireRoomOn(work: Work, boardId: string): Promise<void> 
 /** What a new task takes from its column, if it has one. */
 async function placeOf(work: Work, { columnId, locationId }: NewTask): Promise<TaskColumns> {
   if (!columnId) return { locationId };
-  await lockBoards(work, boardOf('boardColumns', columnId));
+  await lockBoard(work, boardOf('boardColumns', columnId));
   const found = await work.db.selectNoFrom(destination(columnId).as('column')).executeTakeFirstOrThrow();
   const column = requireOpenTo(work, found.column);
   if (locationId && column.locationId && locationId !== column.locationId)
