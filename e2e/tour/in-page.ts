@@ -20,6 +20,15 @@ export function watchRequests() {
   };
 }
 
+/** A toast can come at any moment, and its contrast is that of a toast at rest, not of one that is fading in. */
+export function holdToastsStill() {
+  const still = new CSSStyleSheet();
+  still.replaceSync(
+    '[data-testid=toastAnimatedContainer] { opacity: 1 !important; transform: none !important }',
+  );
+  document.adoptedStyleSheets.push(still);
+}
+
 /** The topmost sheet, or else the screen, once it has nothing more to fetch or draw. */
 export async function readFront() {
   const shown = (selector: string, within: ParentNode = document) =>

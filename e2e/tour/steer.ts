@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { focusControl, readFront, watchRequests } from './in-page';
+import { focusControl, holdToastsStill, readFront, watchRequests } from './in-page';
 
 export type Front = Awaited<ReturnType<typeof readFront>>;
 
@@ -9,6 +9,7 @@ type Spot = Pick<Front, 'address' | 'locationId'>;
 export async function steer(page: Page) {
   const session = await page.evaluate(() => localStorage.getItem('session'));
   await page.addInitScript(watchRequests);
+  await page.addInitScript(holdToastsStill);
   // With a listener, no dialog opens.
   page.on('filechooser', () => {});
 
