@@ -80,7 +80,8 @@ async function replayCalls(work: Writing, studio: SampleStudio, roster: Roster, 
   for (const { id, externalId, visitsAgo, freeze } of roster) {
     if (!dueIds.has(id)) continue;
     const comesBackSoon = visitsAgo.some((visit) => visit < ago && visit > ago - 12);
-    if (!comesBackSoon && chance(externalId, 'overlooked') < 0.15) continue;
+    // Every seventh is overlooked, which includes one of Harbor Yoga's three.
+    if (!comesBackSoon && Number(externalId) % 7 === 0) continue;
     // Most lost sheep who come back do so after a call.
     const odds = comesBackSoon && !freeze ? 0.6 : ago < 14 ? 0.14 : 0.35;
     if (chance(externalId, day, 'called') > odds) continue;
